@@ -1,0 +1,14 @@
+/** Inserts thousands separators into a number, or a string of digits: 12000 gives "12,000". */
+export function groupDigits(value) {
+  return String(value).replace(/^\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ","));
+}
+
+/**
+ * Keeps the thousands separators of an amount field in position while the rider types. Pasted text
+ * with commas or other characters is returned unchanged, for the field's schema to validate.
+ */
+export function regroupTypedDigits(text, previousText) {
+  const isKeystroke = Math.abs(text.length - previousText.length) === 1;
+  const digits = isKeystroke ? text.replace(/,/g, "") : text;
+  return /^\d{1,15}$/.test(digits) ? groupDigits(Number(digits)) : text;
+}

@@ -1,0 +1,9 @@
+export const forms = {
+  required: "Enter a number",
+  notNumber: "Use digits only",
+  negative: "Leave out the minus sign",
+  misplacedComma: "Check the commas: they go every three digits",
+  notInteger: "Enter a whole number, without a decimal point",
+  tooManyDecimals: "Use at most {{fractionDigits}} decimal places",
+  outOfRange: "Enter a number from {{min}} to {{max}}"
+};
