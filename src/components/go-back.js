@@ -1,0 +1,7 @@
+import { router } from "expo-router";
+
+/** Opens Home when a deep link left no screen to return to. */
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
