@@ -32,11 +32,12 @@ export function isSameAddress(first, second) {
   return (
     first.street === second.street &&
     hasSameNumber(first, second) &&
+    areNamesCompatible(getTownship(first), getTownship(second)) &&
     areRegionsCompatible(first, second)
   );
 }
 
-export function hasSameNumber(first, second) {
+function hasSameNumber(first, second) {
   return (
     first.mainNumber === second.mainNumber &&
     first.subNumber === second.subNumber &&
@@ -66,6 +67,11 @@ function areNamesCompatible(first, second) {
 
 export function getShortProvince(province) {
   return PROVINCE_SHORT_NAMES.get(province) ?? province;
+}
+
+/** The 읍 or 면 that the address names, or null. It tells two villages of one name apart. */
+export function getTownship({ text }) {
+  return text.split(" ").find((word) => /[읍면]$/.test(word)) ?? null;
 }
 
 /** Returns `address` with the province and district of `source`, if it has neither itself. */
