@@ -1,0 +1,98 @@
+import { disableTimers } from "../../../dev/testing/disable-timers";
+import {
+  completeCurrentStop,
+  listJobs,
+  listJobStates,
+  listLaunches
+} from "../../../dev/testing/job-queries";
+import { startTestPhone } from "../../../dev/testing/start-test-phone";
+
+disableTimers();
+
+const POLL_DURATION_MS = 30_000;
+const DEGREES_PER_METER = 1 / 111_195;
+
+async function startDelivery(options) {
+  const phone = await startTestPhone(options);
+  const [order] = await phone.acceptOffer("baemin");
+  await phone.perform(phone.simulator.baemin.completePickup);
+  return { phone, order };
+}
+
+function moveNear(phone, { lat, lng }, { distanceMeters = 0, accuracyMeters = 10 } = {}) {
+  const position = { lat: lat + distanceMeters * DEGREES_PER_METER, lng, accuracyMeters };
+  return phone.perform(() => phone.simulator.moveTo(position), POLL_DURATION_MS);
+}
+
+test.each([
+  { distanceMeters: 49, accuracyMeters: 50, expectedState: "done" },
+  { distanceMeters: 51, accuracyMeters: 10, expectedState: "to_delivery" },
+  { distanceMeters: 0, accuracyMeters: 51, expectedState: "to_delivery" }
+])(
+  "a fix $distanceMeters m away, accurate to $accuracyMeters m, leaves the job $expectedState",
+  async ({ expectedState, ...fix }) => {
+    const { phone, order } = await startDelivery();
+
+    await moveNear(phone, order.delivery, fix);
+
+    expect(listJobStates(phone)).toEqual([expectedState]);
+  }
+);
+
+test("passing the delivery address before the pickup does not finish the job", async () => {
+  const phone = await startTestPhone();
+  const [order] = await phone.acceptOffer("baemin");
+
+  await moveNear(phone, order.delivery);
+
+  expect(listJobStates(phone)).toEqual(["to_pickup"]);
+});
+
+test("arrival is not detected while location is denied", async () => {
+  const { phone, order } = await startDelivery({ state: { locationPermission: "denied" } });
+
+  await moveNear(phone, order.delivery);
+
+  expect(listJobStates(phone)).toEqual(["to_delivery"]);
+});
+
+test("the delivery app comes forward, and its address starts no new job", async () => {
+  const { phone, order } = await startDelivery();
+
+  await moveNear(phone, order.delivery);
+
+  expect(phone.simulator.getState().foregroundPackage).toBe("com.woowahan.bros");
+  expect(listJobs(phone)).toHaveLength(1);
+  expect(listLaunches(phone)).toHaveLength(2);
+});
+
+test("the next stop opens after the hand-over", async () => {
+  const { phone, order } = await startDelivery();
+  const [nextOrder] = await phone.acceptOffer("coupang");
+  await moveNear(phone, order.delivery);
+  expect(listLaunches(phone)).toHaveLength(2);
+
+  await phone.perform(phone.simulator.baemin.completeDelivery);
+
+  expect(listLaunches(phone).at(-1)).toBe(nextOrder.pickup);
+});
+
+test("undo reopens the job, and arrival does not finish it again", async () => {
+  const { phone, order } = await startDelivery();
+  await moveNear(phone, order.delivery);
+
+  await phone.perform(phone.runtime.jobs.undoFinish, POLL_DURATION_MS);
+
+  expect(listJobStates(phone)).toEqual(["to_delivery"]);
+  expect(listLaunches(phone)).toHaveLength(2);
+});
+
+test("undo is offered for two minutes", async () => {
+  const { phone } = await startDelivery();
+  await completeCurrentStop(phone);
+  expect(phone.runtime.jobs.store.getState().undoableJobId).not.toBeNull();
+
+  await phone.advance(2 * 60_000);
+
+  expect(phone.runtime.jobs.store.getState().undoableJobId).toBeNull();
+});

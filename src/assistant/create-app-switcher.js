@@ -1,0 +1,67 @@
+import { createStore } from "zustand/vanilla";
+
+import { DELIVERY_APP_PACKAGES, findDeliveryApp } from "@/delivery-apps/delivery-apps";
+import { findInstalledPackage } from "@/guidance/navigation-apps";
+
+/** Knows which app is in front, and resumes an app without restarting what it shows. */
+export function createAppSwitcher({ services, settings, notices }) {
+  const { device } = services;
+  const store = createStore(() => ({
+    /** The app last seen or launched in front. Apps that are not observed report nothing. */
+    foregroundPackage: null,
+    lastDeliveryApp: null,
+    /** The app that received guidance last, which can be a fallback for the chosen one. */
+    guidancePackage: null
+  }));
+
+  function setForegroundPackage(foregroundPackage) {
+    const state = store.getState();
+    if (state.foregroundPackage === foregroundPackage) return;
+    const lastDeliveryApp = findDeliveryApp(foregroundPackage) ?? state.lastDeliveryApp;
+    store.setState({ foregroundPackage, lastDeliveryApp });
+  }
+
+  function recordGuidanceLaunch(packageName) {
+    store.setState({ foregroundPackage: packageName, guidancePackage: packageName });
+  }
+
+  /** Resolves to whether the launch was requested. */
+  async function openApp(packageName) {
+    const result = packageName ? await device.launchApp(packageName) : "not_found";
+    if (result === "requested") {
+      setForegroundPackage(packageName);
+      return true;
+    }
+    const messageKey = result === "not_found" ? "notices:appNotInstalled" : "notices:appNotOpened";
+    notices.showNotice({ messageKey, tone: "warning" });
+    return false;
+  }
+
+  function openDeliveryApp(app) {
+    return openApp(DELIVERY_APP_PACKAGES[app]);
+  }
+
+  async function openNavigationApp() {
+    const { navApp } = settings.store.getState();
+    const { guidancePackage } = store.getState();
+    return openApp(guidancePackage ?? (await findInstalledPackage(device, navApp)));
+  }
+
+  function start() {
+    return [
+      settings.store.subscribe(({ navApp }, previous) => {
+        if (navApp !== previous.navApp) store.setState({ guidancePackage: null });
+      })
+    ];
+  }
+
+  return {
+    store,
+    start,
+    setForegroundPackage,
+    recordGuidanceLaunch,
+    openApp,
+    openDeliveryApp,
+    openNavigationApp
+  };
+}

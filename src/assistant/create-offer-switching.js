@@ -1,0 +1,94 @@
+import { DELIVERY_APP_PACKAGES, findDeliveryApp } from "@/delivery-apps/delivery-apps";
+import { isOfferNotification } from "@/delivery-apps/is-offer-notification";
+import { OFFER_TIMEOUT_MS } from "@/jobs/reducer/apply-offer-screen";
+import { selectCurrentStop } from "@/jobs/select-stops";
+
+const POLL_INTERVAL_MS = 500;
+/** How long an app that was brought forward may take to draw its offer. */
+const OFFER_APPEARANCE_TIMEOUT_MS = 4000;
+/** After an offer ends, the app draws the pickup screen, which must be read before leaving. */
+const NEXT_SCREEN_DELAY_MS = 1500;
+
+/** Brings a delivery app forward for its offer, one app at a time, then returns to guidance. */
+export function createOfferSwitching(runtime) {
+  const { services, settings, screenMonitor, appSwitcher, autoAccept, jobs } = runtime;
+  const { device, clock } = services;
+  const waitingApps = new Set();
+  /** By delivery app: whether its latest capture was an offer. */
+  const showsOffer = {};
+  let isSwitching = false;
+
+  function getForegroundApp() {
+    return findDeliveryApp(appSwitcher.store.getState().foregroundPackage);
+  }
+
+  function isGuidanceInFront() {
+    const { foregroundPackage, guidancePackage } = appSwitcher.store.getState();
+    return foregroundPackage !== null && foregroundPackage === guidancePackage;
+  }
+
+  async function waitUntil(isDone, timeoutMs) {
+    const deadline = clock.getTime() + timeoutMs;
+    while (!isDone() && clock.getTime() < deadline) await device.waitForDelay(POLL_INTERVAL_MS);
+  }
+
+  async function waitUntilOfferEnds(app) {
+    if (!showsOffer[app]) return;
+    await waitUntil(() => !showsOffer[app] || getForegroundApp() !== app, OFFER_TIMEOUT_MS);
+    await device.waitForDelay(NEXT_SCREEN_DELAY_MS);
+  }
+
+  async function showWaitingOffers() {
+    let shouldReturnToGuidance = false;
+    for (const app of waitingApps) {
+      if (getForegroundApp() !== app) await waitUntilOfferEnds(getForegroundApp());
+      waitingApps.delete(app);
+      if (!screenMonitor.isTrackingJobs()) continue;
+      if (getForegroundApp() !== app) {
+        shouldReturnToGuidance ||= isGuidanceInFront();
+        showsOffer[app] = false;
+        if (!(await appSwitcher.openApp(DELIVERY_APP_PACKAGES[app]))) continue;
+      }
+      await waitUntil(() => showsOffer[app], OFFER_APPEARANCE_TIMEOUT_MS);
+      await waitUntilOfferEnds(app);
+    }
+    await returnToCurrentStop(shouldReturnToGuidance);
+  }
+
+  async function returnToCurrentStop(shouldReturnToGuidance) {
+    const stop = selectCurrentStop(jobs.store.getState());
+    const foregroundApp = getForegroundApp();
+    if (!stop || !foregroundApp || !screenMonitor.isTrackingJobs()) return;
+    if (jobs.isAwaitingDeliveryApp()) return;
+    if (stop.address) {
+      if (shouldReturnToGuidance) await appSwitcher.openNavigationApp();
+    } else if (stop.sourceApp !== "scan" && stop.sourceApp !== foregroundApp) {
+      await appSwitcher.openDeliveryApp(stop.sourceApp);
+    }
+  }
+
+  async function handleNotification(notification) {
+    const app = findDeliveryApp(notification.packageName);
+    if (!app || !screenMonitor.isTrackingJobs() || !isOfferNotification(notification)) return;
+    if (settings.store.getState().phoneMode !== "single" && !autoAccept.isEnabledFor(app)) return;
+    waitingApps.add(app);
+    if (isSwitching) return;
+    isSwitching = true;
+    try {
+      while (waitingApps.size > 0) await showWaitingOffers();
+    } finally {
+      isSwitching = false;
+    }
+  }
+
+  function start() {
+    return [
+      runtime.subscribeToDevice("onNotificationPosted", handleNotification),
+      screenMonitor.subscribe(({ app, screen }) => {
+        showsOffer[app] = screen.kind === "offer";
+      })
+    ];
+  }
+
+  return { start };
+}

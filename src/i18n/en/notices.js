@@ -1,0 +1,22 @@
+export const notices = {
+  notificationTitle: "Gotjang",
+  serviceTitle: "Gotjang is on",
+  serviceBody: "Guidance opens when you accept a dispatch",
+  storageUnreadable: "Some saved records could not be read. They are kept, not erased",
+  storageWriteFailed: "Could not save, trying again. Check your phone's free space",
+  addressNotFound: "Address not found — use Scan",
+  addressPending: "Guidance opens as soon as the delivery app shows the address",
+  addressSaved: "Address added",
+  scanNextAddress: "Scan the next address to open guidance",
+  arrived: "You have arrived",
+  undo: "Undo",
+  jobCancelled: "The delivery app cancelled this job",
+  unknownJobCancelled: "One of your jobs was cancelled. Cancel it on Gotjang's Home",
+  destinationChanged: "Your next stop has changed",
+  openGuidance: "Guide me",
+  openedInOtherApp: "Your navigation app can't open this stop, so it opened in {{app}}",
+  openedAsSearch: "No exact location, so address search opened. Pick the destination",
+  setMotorcycleRoute: "In {{app}}, turn on the motorcycle route or avoid motorways",
+  appNotInstalled: "That app is not installed. Get it from the Play Store",
+  appNotOpened: "Could not open that app. Please open it yourself"
+};

@@ -1,0 +1,22 @@
+export const notices = {
+  notificationTitle: "곧장",
+  serviceTitle: "곧장 운행 중",
+  serviceBody: "배차를 수락하면 길안내가 열려요",
+  storageUnreadable: "저장된 기록 일부를 읽지 못했어요. 지우지 않고 따로 보관할게요",
+  storageWriteFailed: "저장하지 못해서 다시 시도하고 있어요. 저장 공간을 확인해 주세요",
+  addressNotFound: "주소를 찾지 못했어요. 스캔을 써 주세요",
+  addressPending: "배달 앱에 주소가 뜨면 바로 안내할게요",
+  addressSaved: "주소를 등록했어요",
+  scanNextAddress: "다음 주소를 스캔하면 바로 안내할게요",
+  arrived: "전달지에 도착했어요",
+  undo: "되돌리기",
+  jobCancelled: "배달 앱에서 배차가 취소됐어요",
+  unknownJobCancelled: "배차 한 건이 취소됐어요. 곧장 홈에서 그 배달을 취소해 주세요",
+  destinationChanged: "목적지가 바뀌었어요",
+  openGuidance: "길안내",
+  openedInOtherApp: "선택한 내비로 열 수 없어서 {{app}}에서 열었어요",
+  openedAsSearch: "위치를 찾지 못해 주소 검색을 열었어요. 목적지를 골라 주세요",
+  setMotorcycleRoute: "{{app}}에서 이륜차 경로나 자동차 전용도로 제외를 켜 주세요",
+  appNotInstalled: "설치되지 않은 앱이에요. Play 스토어에서 설치해 주세요",
+  appNotOpened: "앱을 열지 못했어요. 직접 열어 주세요"
+};

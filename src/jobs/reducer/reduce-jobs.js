@@ -1,0 +1,66 @@
+import { getCurrentLeg } from "@/jobs/job";
+import {
+  applyAddressNotFound,
+  applyAddressUsed,
+  applyArrival,
+  applyGuidanceRequested,
+  applyJobsLoaded,
+  applyStopLocated
+} from "@/jobs/reducer/apply-assistant-event";
+import {
+  applyAddressCorrected,
+  applyFinishUndone,
+  applyJobActivated,
+  applyJobCancelled,
+  applyJobDeleted,
+  applyRouteOrdered,
+  applyRouteStarted,
+  applyRouteStopped,
+  applyStopCompleted
+} from "@/jobs/reducer/apply-rider-action";
+import { applyScannedAddress } from "@/jobs/reducer/apply-scanned-address";
+import { applyScreen } from "@/jobs/reducer/apply-screen";
+import { applyTime } from "@/jobs/reducer/apply-time";
+import { selectJob } from "@/jobs/select-stops";
+
+const HANDLERS_BY_TYPE = {
+  screenCaptured: applyScreen,
+  addressScanned: applyScannedAddress,
+
+  stopCompleted: applyStopCompleted,
+  finishUndone: applyFinishUndone,
+  jobCancelled: applyJobCancelled,
+  jobDeleted: applyJobDeleted,
+  jobActivated: applyJobActivated,
+  addressCorrected: applyAddressCorrected,
+  routeOrdered: applyRouteOrdered,
+  routeStarted: applyRouteStarted,
+  routeStopped: applyRouteStopped,
+
+  stopLocated: applyStopLocated,
+  guidanceRequested: applyGuidanceRequested,
+  addressUsed: applyAddressUsed,
+  arrived: applyArrival,
+  addressNotFound: applyAddressNotFound,
+  jobsLoaded: applyJobsLoaded,
+  timePassed: (state) => state
+};
+
+/**
+ * The next job state. Effects follow from the state; see `selectStopToLaunch`.
+ *
+ * @param {{ type: keyof typeof HANDLERS_BY_TYPE }} event
+ * @param {{ time: number, workDay: string, createId: () => string }} context
+ */
+export function reduceJobs(state, event, context) {
+  const nextState = HANDLERS_BY_TYPE[event.type](applyTime(state, context), event, context);
+  return clearResolvedAddressError(nextState);
+}
+
+function clearResolvedAddressError(state) {
+  if (!state.addressNotFoundJobId) return state;
+  const job = selectJob(state, state.addressNotFoundJobId);
+  const leg = job && getCurrentLeg(job);
+  const isStillMissing = leg && leg === job.missingAddressLeg && !job[leg];
+  return isStillMissing ? state : { ...state, addressNotFoundJobId: null };
+}

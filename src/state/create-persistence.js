@@ -1,0 +1,139 @@
+const FORMAT_VERSION = 1;
+const RETRY_DELAY_MS = 5000;
+const UNREADABLE_MARKER = ":unreadable:";
+
+/**
+ * Versioned JSON values on top of `services.storage`.
+ *
+ * Writes and removals reach storage one batch at a time, and the latest change to a key wins, so
+ * a write in flight never restores a removed value. A failed batch stays pending and is retried.
+ */
+export function createPersistence({ services, notices }) {
+  const { storage, device, clock } = services;
+  /** Key to `{ data }`, where `undefined` data removes the key. */
+  const pendingChanges = new Map();
+  /** Keys whose stored text could not be used. It is copied before the key is written. */
+  const unreadableKeys = new Set();
+  let latestFlush = Promise.resolve(true);
+  let isRetryScheduled = false;
+  let hasReportedFailure = false;
+
+  /** Resolves to the value parsed by the zod `schema`, or null when it is absent or unreadable. */
+  async function readValue(key, schema) {
+    try {
+      const storedText = pendingChanges.has(key) ? null : await storage.getItem(key);
+      if (pendingChanges.has(key)) return pendingChanges.get(key).data ?? null;
+      return storedText === null ? null : decodeValue(storedText, schema);
+    } catch {
+      unreadableKeys.add(key);
+      notices.showNotice({ messageKey: "notices:storageUnreadable", tone: "danger" });
+      return null;
+    }
+  }
+
+  /** Writes `[key, data]` pairs in one transaction. Resolves to whether storage has them. */
+  function writeValues(entries) {
+    for (const [key, data] of entries) pendingChanges.set(key, { data });
+    return flushWrites();
+  }
+
+  function writeValue(key, data) {
+    return writeValues([[key, data]]);
+  }
+
+  function removeValues(keys) {
+    return writeValues(keys.map((key) => [key, undefined]));
+  }
+
+  async function listAllKeys(prefix) {
+    const keys = new Set(await storage.getAllKeys());
+    for (const [key, { data }] of pendingChanges) {
+      if (data === undefined) keys.delete(key);
+      else keys.add(key);
+    }
+    return [...keys].filter((key) => key.startsWith(prefix)).sort();
+  }
+
+  /** Resolves to the sorted keys that start with `prefix`, without copies that were set aside. */
+  async function listKeys(prefix) {
+    return (await listAllKeys(prefix)).filter((key) => !key.includes(UNREADABLE_MARKER));
+  }
+
+  /** Also removes copies that were set aside. `shouldRemove` receives each key. */
+  async function removeByPrefix(prefix, shouldRemove = () => true) {
+    await latestFlush;
+    const keys = (await listAllKeys(prefix)).filter(shouldRemove);
+    keys.forEach((key) => unreadableKeys.delete(key));
+    return removeValues(keys);
+  }
+
+  function flushWrites() {
+    latestFlush = latestFlush.then(applyPendingChanges).then(reportSuccess, reportFailure);
+    return latestFlush;
+  }
+
+  async function applyPendingChanges() {
+    const changes = [...pendingChanges];
+    const writes = changes.filter(([, { data }]) => data !== undefined);
+    const removals = changes.filter(([, { data }]) => data === undefined);
+    for (const [key] of changes) {
+      if (unreadableKeys.has(key)) await setAside(key);
+    }
+    if (writes.length > 0) {
+      await storage.multiSet(writes.map(([key, { data }]) => [key, encodeValue(data)]));
+    }
+    if (removals.length > 0) await storage.multiRemove(removals.map(([key]) => key));
+    for (const [key, change] of changes) {
+      if (pendingChanges.get(key) === change) pendingChanges.delete(key);
+    }
+  }
+
+  async function setAside(key) {
+    const storedText = await storage.getItem(key);
+    if (storedText !== null) {
+      await storage.multiSet([[`${key}${UNREADABLE_MARKER}${clock.getTime()}`, storedText]]);
+    }
+    unreadableKeys.delete(key);
+  }
+
+  function reportSuccess() {
+    hasReportedFailure = false;
+    return true;
+  }
+
+  function reportFailure() {
+    if (!hasReportedFailure) {
+      notices.showNotice({ messageKey: "notices:storageWriteFailed", tone: "danger" });
+    }
+    hasReportedFailure = true;
+    if (!isRetryScheduled) retryAfterDelay();
+    return false;
+  }
+
+  async function retryAfterDelay() {
+    isRetryScheduled = true;
+    await device.waitForDelay(RETRY_DELAY_MS);
+    isRetryScheduled = false;
+    flushWrites();
+  }
+
+  return {
+    readValue,
+    writeValue,
+    writeValues,
+    removeValues,
+    listKeys,
+    removeByPrefix,
+    flushWrites
+  };
+}
+
+function encodeValue(data) {
+  return JSON.stringify({ version: FORMAT_VERSION, data });
+}
+
+function decodeValue(storedText, schema) {
+  const { version, data } = JSON.parse(storedText);
+  if (version !== FORMAT_VERSION) throw new Error(`Unsupported format version ${version}`);
+  return schema.parse(data);
+}
