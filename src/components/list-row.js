@@ -24,6 +24,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleColor = "textMuted",
   value,
   valueColor = "textSecondary",
   valueVariant = "body",
@@ -46,7 +47,7 @@ export function ListRow({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color={subtitleColor}>
             {subtitle}
           </AppText>
         )}

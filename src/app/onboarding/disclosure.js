@@ -1,0 +1,1 @@
+export { DisclosureStep as default } from "@/screens/onboarding/disclosure-step";

@@ -1,0 +1,1 @@
+export { SafetyStep as default } from "@/screens/onboarding/safety-step";

@@ -1,0 +1,1 @@
+export { NavigationStep as default } from "@/screens/onboarding/navigation-step";

@@ -1,0 +1,1 @@
+export { PermissionsStep as default } from "@/screens/onboarding/permissions-step";

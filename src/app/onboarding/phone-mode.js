@@ -1,0 +1,1 @@
+export { PhoneModeStep as default } from "@/screens/onboarding/phone-mode-step";

@@ -1,0 +1,17 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatRegion, formatStreetAddress } from "@/address/address";
+import { AppText } from "@/components/app-text";
+
+/** An address in large type, with its region and an optional `detail` under it. */
+export function StopAddress({ address, detail }) {
+  const caption = [formatRegion(address), detail].filter(Boolean).join(" · ");
+  return (
+    <View accessible style={styles.address}>
+      <AppText variant="title">{formatStreetAddress(address)}</AppText>
+      {Boolean(caption) && <AppText color="textSecondary">{caption}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ address: { gap: 2 } });
