@@ -1,0 +1,131 @@
+export const pairing = {
+  title: "Two phones",
+  role: { delivery: "Delivery phone", nav: "Navigation phone" },
+  thisPhone: "This phone",
+  facts: {
+    account: { title: "One Google account", body: "Sign in on both phones" },
+    encryption: { title: "Addresses are encrypted", body: "Only your paired phone reads them" }
+  },
+  requirement: {
+    heading: "Offers on one phone,\nguidance on the other",
+    signIn: { body: "Sign in first to pair your phones.", action: "Sign in" },
+    premium: { body: "Two phones is a Premium feature.", action: "See Premium" }
+  },
+  code: {
+    heading: "Enter this code on\nthe navigation phone",
+    expiredHeading: "This code has expired\nGet a new one",
+    label: "Pairing code {{digits}}",
+    loading: "Getting a code",
+    remaining: "{{time}} left",
+    expired: "Expired",
+    renew: "Get a new code"
+  },
+  entry: {
+    heading: "Enter the code from\nthe delivery phone",
+    label: "6-digit pairing code",
+    hint: "Open Two phones on the delivery phone to see it",
+    action: "Pair",
+    inProgress: "Pairing",
+    remainingAttempts_one: "{{count}} try left before a 10-minute lock.",
+    remainingAttempts_other: "{{count}} tries left before a 10-minute lock.",
+    lockedHeading: "Entry is locked after\n5 wrong codes",
+    lockedRemaining: "Try again in {{time}}"
+  },
+  failure: {
+    wrongCode: { title: "Wrong or expired code", body: "Check the code on the delivery phone." },
+    differentAccount: {
+      title: "The phones use different accounts",
+      body: "Sign in to the same Google account on both."
+    },
+    offline: { title: "Couldn't reach the server", body: "Check your connection and try again." },
+    failed: { title: "That didn't work", body: "Please try again in a moment." }
+  },
+  paired: {
+    heading: "Paired with\n{{name}}",
+    explanation: {
+      delivery: "Accept an offer and the other phone guides",
+      nav: "It guides when the other phone accepts"
+    },
+    unused: "The phones aren't working together now",
+    resume: "Use two phones",
+    replace: "Pair another",
+    replaceNote: "Pairing a new phone unpairs {{name}}.",
+    unpair: "Unpair",
+    unpairTitle: "Unpair the phones?",
+    unpairMessage:
+      "{{name}} is unpaired too. Guidance then opens on the phone that takes the offer."
+  },
+  link: {
+    connecting: "Connecting",
+    connected: "Connected",
+    offline: "Offline",
+    partnerOffline: "No answer",
+    unused: "Not in use"
+  },
+  warning: {
+    offline: {
+      delivery: { title: "This phone is offline", body: "Addresses go out once it reconnects." },
+      nav: { title: "This phone is offline", body: "Addresses arrive once it reconnects." }
+    },
+    partnerOffline: {
+      delivery: {
+        title: "Navigation phone not connected",
+        body: "Check its connection, and that Gotjang is switched on."
+      },
+      nav: {
+        title: "Delivery phone not connected",
+        body: "Check its connection, and that Gotjang is switched on."
+      }
+    }
+  },
+  row: {
+    pitch: "Navigate on another phone",
+    notPaired: "No phone paired yet",
+    pairedWith: "Paired with {{name}}"
+  },
+  transfer: {
+    queued: { title: "Queued", body: "Goes to {{name}} once connected" },
+    sent: { title: "Sent", body: "Waiting for {{name}} to receive it" },
+    delivered: { title: "Delivered", body: "{{name}} received it" },
+    expired: { title: "Not delivered", body: "Dropped after 30 minutes" },
+    guideHere: "Guide on this phone",
+    signInTitle: "Please sign in again",
+    signInBody: "Until then, guidance opens on this phone.",
+    signInAction: "Sign in"
+  },
+  navigationPhone: {
+    waiting: {
+      title: "Waiting for the delivery phone",
+      body: "Guidance opens here when you accept an offer."
+    },
+    paused: { title: "Guidance is paused", body: "Turn on the switch above to open it by itself." },
+    notPaired: {
+      title: "Pair your delivery phone",
+      body: "Guidance then opens on this phone.",
+      action: "Pair a phone"
+    },
+    signIn: {
+      title: "Please sign in again",
+      body: "This phone receives addresses only while signed in.",
+      action: "Sign in"
+    },
+    premium: {
+      title: "Premium has ended",
+      body: "For now, guidance opens on the delivery phone.",
+      action: "See Premium"
+    },
+    addressPending: "Waiting for the address",
+    receivedAt: "Received {{time}}",
+    openGuidance: "Open guidance"
+  },
+  notices: {
+    unpaired: "The phones are no longer paired.",
+    updateExpired: "An address that didn't reach the navigation phone in 30 minutes was dropped.",
+    guidingHereAfterPremium: "Premium has ended, so guidance opens on this phone.",
+    guidingHereAfterUnpairing: "The navigation phone is no longer linked, so guidance opens here.",
+    stopEnded: "This delivery has ended. You can close guidance.",
+    receivedTooLate:
+      "An address over 30 minutes old wasn't opened. If this repeats, check both phones' clocks.",
+    unreadableUpdate: "An address couldn't be verified. Send it again from the delivery phone."
+  }
+};

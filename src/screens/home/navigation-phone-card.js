@@ -1,0 +1,118 @@
+import { router } from "expo-router";
+import Crown from "lucide-react-native/icons/crown";
+import Link from "lucide-react-native/icons/link";
+import LogIn from "lucide-react-native/icons/log-in";
+import Navigation from "lucide-react-native/icons/navigation";
+import Pause from "lucide-react-native/icons/pause";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { formatRegion, formatStreetAddress } from "@/address/address";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { LEG_ICONS } from "@/components/leg-marker";
+import { Pill } from "@/components/pill";
+import { EmptyState } from "@/components/state-views";
+import { spacing } from "@/design/tokens";
+import { useFormatters } from "@/i18n/use-formatters";
+import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
+import { LinkWarning } from "@/screens/pairing/link-warning";
+
+const IDLE_STATES = {
+  waiting: { icon: Navigation, tone: "info" },
+  paused: { icon: Pause, tone: "neutral" },
+  notPaired: { icon: Link, tone: "info", path: "/pairing" },
+  signIn: { icon: LogIn, tone: "warning", path: "/sign-in" },
+  premium: { icon: Crown, tone: "premium", path: "/premium" }
+};
+
+function useIdleStateName() {
+  const { isSessionExpired, isPremium } = useFeatureState("account");
+  const isPaired = useFeatureState("relay", (state) => state.partner?.role === "delivery");
+  const isAssistantEnabled = useFeatureState("settings", (state) => state.isAssistantEnabled);
+  if (!isPaired) return "notPaired";
+  if (isSessionExpired) return "signIn";
+  if (!isPremium) return "premium";
+  return isAssistantEnabled ? "waiting" : "paused";
+}
+
+/** Home's main card on the navigation phone. */
+export function NavigationPhoneCard() {
+  const { t } = useTranslation();
+  const received = useFeatureState("relay", (state) => state.received);
+  const stateName = useIdleStateName();
+  const { icon, tone, path } = IDLE_STATES[stateName];
+
+  if (received && !path) return <ReceivedStopCard {...received} />;
+  return (
+    <Card>
+      <EmptyState
+        icon={icon}
+        tone={tone}
+        title={t(`pairing:navigationPhone.${stateName}.title`)}
+        body={t(`pairing:navigationPhone.${stateName}.body`)}
+        style={!path && styles.idle}
+      >
+        {path && (
+          <Button
+            label={t(`pairing:navigationPhone.${stateName}.action`)}
+            onPress={() => router.push(path)}
+          />
+        )}
+      </EmptyState>
+      {!path && <LinkWarning />}
+    </Card>
+  );
+}
+
+function ReceivedStopCard({ stop, receivedAt }) {
+  const { t } = useTranslation();
+  const { guidance } = useRuntime();
+  const { formatTime, formatWon } = useFormatters();
+  const { leg, address, sourceApp, fee } = stop;
+  const source = [t(`common:deliveryAppShort.${sourceApp}`), fee !== null && formatWon(fee)];
+  const details = [
+    address && formatRegion(address),
+    t("pairing:navigationPhone.receivedAt", { time: formatTime(receivedAt) })
+  ];
+
+  return (
+    <Card isHighlighted style={styles.stopCard}>
+      <View style={styles.stopHeader}>
+        <Pill icon={LEG_ICONS[leg]} tone={leg} label={t(`common:legInProgress.${leg}`)} />
+        <AppText variant="label" color="textSecondary">
+          {source.filter(Boolean).join(" · ")}
+        </AppText>
+      </View>
+      <View accessible aria-live="polite" style={styles.address}>
+        <AppText variant={address ? "title" : "heading"}>
+          {address ? formatStreetAddress(address) : t("pairing:navigationPhone.addressPending")}
+        </AppText>
+        <AppText color="textSecondary">{details.filter(Boolean).join(" · ")}</AppText>
+      </View>
+      {address && (
+        <Button
+          label={t("pairing:navigationPhone.openGuidance")}
+          icon={Navigation}
+          size="large"
+          onPress={() => guidance.openOnThisPhone(stop)}
+        />
+      )}
+      <LinkWarning />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  idle: { paddingBottom: spacing.sm },
+  stopCard: { gap: spacing.md },
+  stopHeader: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.xs
+  },
+  address: { gap: spacing.xxs }
+});
