@@ -2,6 +2,7 @@ import { formatStreetAddress } from "@/address/address";
 import { isOrdinaryDongWord, isOrdinaryRoadWord } from "@/address/ordinary-words";
 import { parseRegion } from "@/address/parse-region";
 import { parseStreet } from "@/address/parse-street";
+import { ROAD_LIKE_DONG_NAMES } from "@/address/region-names";
 
 /** The last syllable of a street name, 지하 or 산, and the numbers: "-4" or "번지 4호". */
 const NUMBER_PATTERN =
@@ -59,11 +60,10 @@ function parseCandidate(text, minIndex, numberMatch) {
 
   const name = parseStreet(text, minIndex, numberMatch.index + 1);
   if (!name) return null;
-  // 세종로 and a few other legal dongs are named like roads; only a lot has 산.
-  const type = modifier === "산" ? "lot" : name.type;
-  if (modifier === "지하" && type === "lot") return null;
-
   const { province, district, township, wordCount } = parseRegion(name.precedingWords);
+  const type = ROAD_LIKE_DONG_NAMES.has(`${district} ${name.street}`) ? "lot" : name.type;
+  if (modifier === (type === "lot" ? "지하" : "산")) return null;
+
   const address = {
     type,
     province,

@@ -77,5 +77,5 @@ function getStreetType(street) {
   if (street.length > MAX_STREET_LENGTH) return null;
   // 섬거리 is a ri; 젊음의거리 is a road.
   if (LOT_PATTERN.test(street) && !/...거리$/.test(street)) return "lot";
-  return ROAD_PATTERN.test(street) && !/^\d{1,2}(?:로|번?.?길)$/.test(street) ? "road" : null;
+  return ROAD_PATTERN.test(street) && !/^\d+번?.?길$/.test(street) ? "road" : null;
 }

@@ -54,6 +54,9 @@ export const BOROUGH_NAMES = createNameSet(
   병점 동탄 상당 서원 흥덕 청원 동남 서북 완산 덕진 의창 성산 마산합포 마산회원 진해`
 );
 
+/** Legal dongs that are named like a road, in districts that have no road of that name. */
+export const ROAD_LIKE_DONG_NAMES = new Set(["종로구 세종로", "중구 시장북로"]);
+
 function createNameSet(suffix, stems) {
   return new Set(stems.split(/\s+/).map((stem) => stem + suffix));
 }
