@@ -393,6 +393,7 @@ components:
       properties:
         province: { type: string, example: 서울특별시 }
         district: { type: string, description: Empty in Sejong., example: 성남시 분당구 }
+        township: { type: string, description: "The eup or myeon, present only for a ri." }
         street: { type: string }
         addressPoints:
           type: array

@@ -1,0 +1,118 @@
+-- +goose Up
+
+-- A cache larger than 1 would hand out numbers out of order across connections.
+CREATE SEQUENCE relay_sequence_numbers CACHE 1;
+
+CREATE TABLE relay_jobs (
+    recipient_id uuid NOT NULL REFERENCES pairings ON DELETE CASCADE,
+    id uuid NOT NULL,
+    sequence_number bigint NOT NULL DEFAULT nextval('relay_sequence_numbers'),
+    ciphertext bytea NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    PRIMARY KEY (recipient_id, id)
+);
+
+-- The IDs of acknowledged jobs. They keep a late retry from being delivered a second time.
+CREATE TABLE relay_receipts (
+    recipient_id uuid NOT NULL REFERENCES pairings ON DELETE CASCADE,
+    id uuid NOT NULL,
+    sequence_number bigint NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    PRIMARY KEY (recipient_id, id)
+);
+
+-- +goose StatementBegin
+
+-- Authorizes, stores and announces a job in one round trip.
+CREATE FUNCTION push_relay_job(
+    sender_session_id uuid,
+    job_id uuid,
+    job_ciphertext bytea,
+    max_pending_count integer,
+    OUT outcome text,
+    OUT job_sequence_number bigint
+) LANGUAGE plpgsql AS $$
+DECLARE
+    sender record;
+    recipient_device_id uuid;
+BEGIN
+    job_sequence_number := 0;
+
+    SELECT devices.id, accounts.premium_expires_at > now() AS is_premium INTO sender
+    FROM devices JOIN accounts ON accounts.id = devices.account_id
+    WHERE devices.session_id = sender_session_id;
+    IF NOT FOUND THEN
+        outcome := 'revoked';
+        RETURN;
+    ELSIF sender.is_premium IS NOT TRUE THEN
+        outcome := 'premium_required';
+        RETURN;
+    END IF;
+
+    -- The lock is held until the commit and taken before the sequence number is drawn. A
+    -- recipient's jobs therefore commit in sequence order, and a reader's cursor skips none.
+    SELECT device_id INTO recipient_device_id
+    FROM pairings WHERE partner_id = sender.id FOR NO KEY UPDATE;
+    IF NOT FOUND THEN
+        outcome := 'not_paired';
+        RETURN;
+    END IF;
+
+    -- One statement, so that a concurrent acknowledgement cannot hide the ID from both tables.
+    SELECT * INTO outcome, job_sequence_number FROM (
+        SELECT 'pending', sequence_number FROM relay_jobs
+        WHERE recipient_id = recipient_device_id AND id = job_id
+        UNION ALL
+        SELECT 'delivered', sequence_number FROM relay_receipts
+        WHERE recipient_id = recipient_device_id AND id = job_id
+        UNION ALL
+        SELECT 'queue_full', 0 FROM relay_jobs
+        WHERE recipient_id = recipient_device_id HAVING count(*) >= max_pending_count
+    ) AS outcomes (name, sequence_number)
+    ORDER BY sequence_number DESC LIMIT 1;
+    IF FOUND THEN
+        RETURN;
+    END IF;
+
+    INSERT INTO relay_jobs (recipient_id, id, ciphertext)
+    VALUES (recipient_device_id, job_id, job_ciphertext)
+    RETURNING sequence_number INTO job_sequence_number;
+
+    PERFORM notify_device(recipient_device_id, jsonb_build_object('job', jsonb_build_object(
+        'id', job_id,
+        'sequenceNumber', job_sequence_number,
+        'ciphertext', encode(job_ciphertext, 'base64'),
+        'createdAt', now()
+    )));
+    outcome := 'pending';
+END $$;
+
+CREATE FUNCTION acknowledge_relay_job(recipient_device_id uuid, job_id uuid) RETURNS void
+LANGUAGE plpgsql AS $$
+DECLARE
+    sender_id uuid;
+BEGIN
+    -- Commits that notify are serialized, so waiting for the WAL flush here would delay pushes.
+    -- An acknowledgement that is lost in a crash only repeats a job, which the phone discards.
+    SET LOCAL synchronous_commit = off;
+
+    -- Unpairing locks the pairing and then its jobs; the same order avoids a deadlock.
+    SELECT partner_id INTO sender_id
+    FROM pairings WHERE device_id = recipient_device_id FOR KEY SHARE;
+
+    WITH deleted_jobs AS (
+        DELETE FROM relay_jobs WHERE recipient_id = recipient_device_id AND id = job_id
+        RETURNING recipient_id, id, sequence_number
+    )
+    INSERT INTO relay_receipts (recipient_id, id, sequence_number) SELECT * FROM deleted_jobs;
+    IF FOUND THEN
+        PERFORM notify_device(sender_id, jsonb_build_object('deliveredId', job_id));
+    END IF;
+END $$;
+
+-- +goose StatementEnd
+
+-- +goose Down
+DROP FUNCTION acknowledge_relay_job, push_relay_job;
+DROP TABLE relay_receipts, relay_jobs;
+DROP SEQUENCE relay_sequence_numbers;
