@@ -1,10 +1,11 @@
 const path = require("node:path");
 
 const { version } = require("./package.json");
+const { blockedPermissions } = require("./plugins/blocked-permissions");
 
 const BACKGROUND_COLOR = "#080D19";
 const BRAND_COLOR = "#2F5FF0";
-const FONT_WEIGHTS = ["Regular", "SemiBold", "Bold"];
+const FONT_WEIGHTS = ["Medium", "SemiBold", "Bold"];
 
 // Paths are absolute because dev/ is a second project directory that uses this config.
 const resolveAsset = (fileName) => path.join(__dirname, "assets", fileName);
@@ -12,18 +13,22 @@ const resolveFont = (weight) =>
   require.resolve(`pretendard/dist/public/static/Pretendard-${weight}.otf`);
 
 module.exports = {
-  name: "곧장",
+  name: "Gotjang",
+  locales: { ko: { android: { app_name: "곧장" } } },
   slug: "gotjang",
   scheme: "gotjang",
   version,
   platforms: ["android"],
+  orientation: "portrait",
   userInterfaceStyle: "dark",
   backgroundColor: BACKGROUND_COLOR,
+  primaryColor: BRAND_COLOR,
   icon: resolveAsset("icon.png"),
   android: {
     package: "app.gotjang",
     versionCode: 1,
     allowBackup: false,
+    blockedPermissions,
     adaptiveIcon: {
       foregroundImage: resolveAsset("adaptive-foreground.png"),
       backgroundImage: resolveAsset("adaptive-background.png"),
@@ -31,7 +36,7 @@ module.exports = {
     }
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     ["expo-build-properties", { android: { minSdkVersion: 26, usesCleartextTraffic: false } }],
     ["expo-font", { fonts: FONT_WEIGHTS.map(resolveFont) }],
     ["expo-notifications", { icon: resolveAsset("notification-icon.png"), color: BRAND_COLOR }],
@@ -40,7 +45,9 @@ module.exports = {
       "expo-splash-screen",
       { image: resolveAsset("splash-icon.png"), imageWidth: 120, backgroundColor: BACKGROUND_COLOR }
     ],
-    ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }]
+    ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    require.resolve("./plugins/with-storage-size"),
+    require.resolve("./plugins/without-data-extraction")
   ],
   extra: {
     serverUrl: process.env.SERVER_URL,
