@@ -1,6 +1,7 @@
+import { createDemoValues, DEMO_SETTINGS } from "./demo-data";
 import { GRANTED_PERMISSIONS } from "./initial-state";
 
-const ONBOARDED_SETTINGS = {
+export const ONBOARDED_SETTINGS = {
   hasCompletedOnboarding: true,
   hasAccessibilityConsent: true,
   isAssistantEnabled: true
@@ -15,13 +16,24 @@ export function encodeStoredValue(data) {
  * Returns the simulator state of a phone before Gotjang starts.
  * @param {object} options
  * @param {boolean} [options.isOnboarded] Grants every permission and turns the master switch on.
+ * @param {boolean} [options.hasDemoData]
  * @param {object} [options.settings] Gotjang's settings.
  * @param {object} [options.storedValues] Unencoded values by storage key.
  * @param {object} [options.state] Overrides for the simulator's state.
+ * @param {number} time The phone's time in epoch milliseconds.
  */
-export function createStartState({ isOnboarded = true, settings, storedValues, state }) {
-  const allSettings = isOnboarded ? { ...ONBOARDED_SETTINGS, ...settings } : settings;
-  const values = { ...(allSettings && { settings: allSettings }), ...storedValues };
+export function createStartState(options, time) {
+  const { isOnboarded = true, hasDemoData, storedValues, state } = options;
+  const settings = {
+    ...(isOnboarded && ONBOARDED_SETTINGS),
+    ...(hasDemoData && DEMO_SETTINGS),
+    ...options.settings
+  };
+  const values = {
+    ...(Object.keys(settings).length > 0 && { settings }),
+    ...(hasDemoData && createDemoValues(time)),
+    ...storedValues
+  };
   const entries = Object.entries(values).map(([key, data]) => [key, encodeStoredValue(data)]);
   return {
     ...(isOnboarded && GRANTED_PERMISSIONS),

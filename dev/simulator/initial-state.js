@@ -57,6 +57,8 @@ export function createInitialState(time) {
     customWindow: null,
     deliveryApps: Object.fromEntries(DELIVERY_APP_IDS.map((app) => [app, deliveryAppState])),
     nextOrderIndex: 0,
+    /** The delivery app that the control panel acts on. */
+    controlledApp: "baemin",
     agency: {},
     /** `{ destination, phase }` by the package name of a navigation app. */
     routes: {},

@@ -26,7 +26,8 @@ export async function startTestPhone({
   ...startOptions
 } = {}) {
   const backend = { baseUrl: "http://localhost", ...server };
-  const simulator = createSimulator({ clock, backend, state: createStartState(startOptions) });
+  const state = createStartState(startOptions, clock.getTime());
+  const simulator = createSimulator({ clock, backend, state });
   runningSimulators.add(simulator);
 
   async function restart() {

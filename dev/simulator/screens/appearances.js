@@ -7,7 +7,6 @@ export const APPEARANCES = {
   group: { gap: 8 },
   map: {},
   page: {},
-  scrim: {},
   card: { padding: 14, gap: 5 },
   banner: { padding: 14, gap: 4 },
   title: { fontSize: 20, lineHeight: 27 },

@@ -29,7 +29,7 @@ export function buildNavigationScreen({ packageName, route, hasStartButton = tru
     : [createText("어디로 갈까요?", "title")];
   const views = [
     { appearance: "map", dock: "fill", node: { contentDescription: "지도" } },
-    createCard([createText(getAppLabel(packageName)), ...details], { dock: "center" })
+    createCard([createText(getAppLabel(packageName)), ...details])
   ];
   return { packageName, ...layoutScreen(views, display) };
 }

@@ -43,7 +43,8 @@ export function layoutScreen(rootViews, display = DEFAULT_DISPLAY) {
       screen.nodes.push({ parentIndex, ...view.node, bounds: toBounds(frame, display.density) });
     }
     const { appearance = "group", label, action } = view;
-    screen.views.push({ appearance, label, action, frame, layer, nodeIndex });
+    const buttonLabel = action && findFirstLabel(view);
+    screen.views.push({ appearance, label, buttonLabel, action, frame, layer, nodeIndex });
     for (const [child, childFrame] of arrangeChildren(view, frame)) {
       appendView(child, childFrame, nodeIndex ?? parentIndex, layer);
     }
@@ -53,6 +54,10 @@ export function layoutScreen(rootViews, display = DEFAULT_DISPLAY) {
     appendView(view, getRootFrame(view, display), -1, view.layer ?? 0);
   }
   return screen;
+}
+
+function findFirstLabel({ label, children = [] }) {
+  return label ?? children.filter(Boolean).map(findFirstLabel).find(Boolean);
 }
 
 function toBounds({ x, y, width, height }, density) {

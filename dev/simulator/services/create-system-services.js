@@ -88,7 +88,10 @@ export function createFiles({ store, process, records }) {
     records.sharedFiles.push(file);
   }
 
-  return process.guardService({ pickFile, shareTextFile });
+  return {
+    ...process.guardService({ pickFile, shareTextFile }),
+    deleteSharedFiles: () => void records.sharedFiles.splice(0)
+  };
 }
 
 export function createDatePicker({ store, process }) {
