@@ -5,5 +5,11 @@ export const forms = {
   misplacedComma: "Check the commas: they go every three digits",
   notInteger: "Enter a whole number, without a decimal point",
   tooManyDecimals: "Use at most {{fractionDigits}} decimal places",
-  outOfRange: "Enter a number from {{min}} to {{max}}"
+  outOfRange: "Enter a number from {{min}} to {{max}}",
+  discard: {
+    title: "Discard your changes?",
+    message: "What you entered will not be saved.",
+    confirm: "Discard",
+    cancel: "Keep editing"
+  }
 };

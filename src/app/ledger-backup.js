@@ -1,0 +1,1 @@
+export { LedgerBackupScreen as default } from "@/screens/ledger-backup/ledger-backup-screen";

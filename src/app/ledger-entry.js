@@ -1,0 +1,1 @@
+export { LedgerEntryScreen as default } from "@/screens/ledger-entry/ledger-entry-screen";

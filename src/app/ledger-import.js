@@ -1,0 +1,1 @@
+export { LedgerImportScreen as default } from "@/screens/ledger-import/ledger-import-screen";

@@ -1,0 +1,1 @@
+export { LedgerSettingsScreen as default } from "@/screens/ledger-settings/ledger-settings-screen";

@@ -1,0 +1,21 @@
+import { router } from "expo-router";
+
+// `navigate` ignores the second tap of a double tap, where `push` would open two screens.
+
+/** Edits the entry `id`, or without one creates an entry on `date`. */
+export function openEntryEditor({ id, date }) {
+  router.navigate({ pathname: "/ledger-entry", params: id ? { id, date } : { date } });
+}
+
+export function openIncomeImport() {
+  router.navigate("/ledger-import");
+}
+
+export function openLedgerBackup() {
+  router.navigate("/ledger-backup");
+}
+
+/** `field` names the setting that receives the focus. */
+export function openLedgerSettings(field) {
+  router.navigate({ pathname: "/ledger-settings", params: { field } });
+}
