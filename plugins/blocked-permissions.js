@@ -4,6 +4,9 @@ exports.blockedPermissions = [
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.WRITE_EXTERNAL_STORAGE",
 
+  // The template and expo-haptics. The app calls only performAndroidHapticsAsync.
+  "android.permission.VIBRATE",
+
   // expo-network, for the IP address.
   "android.permission.ACCESS_WIFI_STATE",
 

@@ -23,7 +23,6 @@ const EXPECTED_PERMISSIONS = [
   "MODIFY_AUDIO_SETTINGS",
   "POST_NOTIFICATIONS",
   "SYSTEM_ALERT_WINDOW",
-  "VIBRATE",
   "WAKE_LOCK"
 ].map((name) => `android.permission.${name}`);
 

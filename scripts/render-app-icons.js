@@ -4,6 +4,8 @@ const path = require("node:path");
 
 const { chromium } = require("@playwright/test");
 
+const { findChromium } = require("../e2e/support/environment");
+
 const ASSETS_DIRECTORY = path.join(__dirname, "..", "assets");
 const SQUARE_TILE = "#tile { rx: 0 }";
 const ARROW_ONLY = "#tile { display: none }";
@@ -19,7 +21,7 @@ const IMAGES = [
 
 async function renderAppIcons() {
   const svg = fs.readFileSync(path.join(ASSETS_DIRECTORY, "mark.svg"), "utf8");
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const { fileName, sizePx, css } of IMAGES) {
     await page.setViewportSize({ width: sizePx, height: sizePx });
