@@ -69,21 +69,11 @@ export function createQueue(runtime, { store }) {
     if (index >= 0) saveUpdates(getUpdates().slice(index + 1), "delivered");
   }
 
-  /** For a new partner: the server deleted what it held for the previous one. */
-  function requeueUpdates() {
-    const toNewUpdate = (update) => ({
-      ...update,
-      id: services.random.createUuid(),
-      isSent: false
-    });
-    if (getUpdates().length > 0) saveUpdates(getUpdates().map(toNewUpdate));
-  }
-
   function dropExpiredUpdates() {
     const now = services.clock.getTime();
     const expiredUpdates = getUpdates().filter((update) => isUpdateExpired(update, now));
     if (expiredUpdates.length === 0) return scheduleExpiry();
-    const hasLostStop = expiredUpdates.some((update) => update.stop);
+    const hasLostStop = expiredUpdates.some((update) => update.stop?.address);
     const remainingUpdates = getUpdates().filter((update) => !expiredUpdates.includes(update));
     saveUpdates(remainingUpdates, hasLostStop ? "expired" : null);
     if (!hasLostStop) return;
@@ -100,6 +90,11 @@ export function createQueue(runtime, { store }) {
     await persistence.removeByPrefix(STORAGE_KEY, (key) => key !== STORAGE_KEY);
   }
 
+  function deleteJobUpdates(jobId) {
+    const updates = getUpdates().filter((update) => update.stop?.jobId !== jobId);
+    if (updates.length < getUpdates().length) saveUpdates(updates);
+  }
+
   return {
     load,
     stop: expiryTimer.cancel,
@@ -107,9 +102,9 @@ export function createQueue(runtime, { store }) {
     enqueue,
     markSent,
     markDelivered,
-    requeueUpdates,
     dropExpiredUpdates,
     deleteAddresses,
+    deleteJobUpdates,
     clear: () => saveUpdates([])
   };
 }

@@ -36,7 +36,7 @@ export function createRelay(runtime) {
   const receiver = createReceiver(runtime, { store, inbox, getCipher });
   const connection = createConnection(runtime, { store, onMessage: handleMessage });
   const refreshPairing = withErrorReporting(pairing.refreshPairing);
-  const openOnThisPhone = withErrorReporting((stop) => runtime.guidance.openOnThisPhone(stop));
+  const openOnThisPhone = withErrorReporting(runtime.guidance.openOnThisPhone);
   let cipher = null;
   let isCatchUpDue = false;
 
@@ -114,8 +114,8 @@ export function createRelay(runtime) {
   function handlePairingChange(pairingKey) {
     cipher = null;
     if (pairingKey) {
-      queue.requeueUpdates();
-      sender.flushQueue();
+      // The updates were meant for the previous partner. Jobs sends the current stop again.
+      queue.clear();
     } else if (account.store.getState().accountId) {
       notices.showNotice({ messageKey: "pairing:notices.unpaired" });
     }
@@ -189,6 +189,7 @@ export function createRelay(runtime) {
     reset: () => Promise.all([queue.clear(), inbox.reset()]),
     isTransferActive: () => store.getState().isTransferActive,
     sendStop,
+    deleteJobUpdates: queue.deleteJobUpdates,
     refreshPairing,
     requestCode: pairing.requestCode,
     joinPairing: pairing.joinPairing,

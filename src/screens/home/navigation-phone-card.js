@@ -7,13 +7,13 @@ import Pause from "lucide-react-native/icons/pause";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatRegion, formatStreetAddress } from "@/address/address";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { LEG_ICONS } from "@/components/leg-marker";
 import { Pill } from "@/components/pill";
 import { EmptyState } from "@/components/state-views";
+import { StopAddress } from "@/components/stop-address";
 import { spacing } from "@/design/tokens";
 import { useFormatters } from "@/i18n/use-formatters";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
@@ -72,10 +72,7 @@ function ReceivedStopCard({ stop, receivedAt }) {
   const { formatTime, formatWon } = useFormatters();
   const { leg, address, sourceApp, fee } = stop;
   const source = [t(`common:deliveryAppShort.${sourceApp}`), fee !== null && formatWon(fee)];
-  const details = [
-    address && formatRegion(address),
-    t("pairing:navigationPhone.receivedAt", { time: formatTime(receivedAt) })
-  ];
+  const detail = t("pairing:navigationPhone.receivedAt", { time: formatTime(receivedAt) });
 
   return (
     <Card isHighlighted style={styles.stopCard}>
@@ -85,12 +82,11 @@ function ReceivedStopCard({ stop, receivedAt }) {
           {source.filter(Boolean).join(" · ")}
         </AppText>
       </View>
-      <View accessible aria-live="polite" style={styles.address}>
-        <AppText variant={address ? "title" : "heading"}>
-          {address ? formatStreetAddress(address) : t("pairing:navigationPhone.addressPending")}
-        </AppText>
-        <AppText color="textSecondary">{details.filter(Boolean).join(" · ")}</AppText>
-      </View>
+      {address ? (
+        <StopAddress address={address} detail={detail} />
+      ) : (
+        <AppText variant="heading">{t("pairing:navigationPhone.addressPending")}</AppText>
+      )}
       {address && (
         <Button
           label={t("pairing:navigationPhone.openGuidance")}
@@ -113,6 +109,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     gap: spacing.xs
-  },
-  address: { gap: spacing.xxs }
+  }
 });
