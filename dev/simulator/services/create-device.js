@@ -1,6 +1,7 @@
 import { shallow } from "zustand/shallow";
 
 import { getAppLabel, GOTJANG_PACKAGE, SYSTEM_SETTINGS_PACKAGE } from "../apps/app-catalog";
+import { createAppIconUri } from "../apps/create-app-icon-uri";
 import { hasScreenChanged } from "../create-window-manager";
 import { createAccessibility, isPackageObserved } from "./create-accessibility";
 
@@ -44,7 +45,11 @@ function createAppFunctions({ store, windowManager, records, clock }) {
     return store
       .getState()
       .installedPackages.filter((packageName) => packageName !== GOTJANG_PACKAGE)
-      .map((packageName) => ({ packageName, label: getAppLabel(packageName), iconUri: null }));
+      .map((packageName) => ({
+        packageName,
+        label: getAppLabel(packageName),
+        iconUri: createAppIconUri(packageName)
+      }));
   }
 
   function openSystemSettings(systemSettingsScreen) {
