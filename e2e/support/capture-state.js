@@ -2,7 +2,7 @@ import path from "node:path";
 
 import { PHONE_SIZE, test } from "./test";
 
-const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
+export const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const LANGUAGES = ["ko", "en"];
 const SIZES = [PHONE_SIZE, { width: 320, height: 640 }];
 /** Longer than the app's slowest transition. */

@@ -31,6 +31,7 @@ function ignoreHotReloads(context) {
 
 export const test = baseTest.extend({
   /** Errors of every phone. The test fails unless this is empty when it ends. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   consoleErrors: async ({}, provide) => {
     const consoleErrors = [];
     await provide(consoleErrors);

@@ -5,12 +5,12 @@ import { ScrollView, StyleSheet } from "react-native";
 import { SegmentedControl } from "@/components/segmented-control";
 import { spacing } from "@/design/tokens";
 
-import { AccountControls } from "./account-controls";
+import { OtherControls } from "./other-controls";
 import { DeliveryControls } from "./delivery-controls";
 import { PhoneControls } from "./phone-controls";
 import { QuickStart } from "./quick-start";
 
-const TABS = { delivery: DeliveryControls, phone: PhoneControls, account: AccountControls };
+const TABS = { delivery: DeliveryControls, phone: PhoneControls, other: OtherControls };
 
 /** `onShowPhone` runs after an action whose result is on the phone's screen. */
 export function ControlPanel({ onShowPhone = () => {} }) {

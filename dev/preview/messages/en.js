@@ -7,7 +7,7 @@ export const en = {
     send: "Send a test offer",
     skipAndSend: "Skip setup and send an offer"
   },
-  tab: { delivery: "Delivery", phone: "Phone", account: "Account, data" },
+  tab: { delivery: "Delivery", phone: "Phone", other: "More" },
   app: { gotjang: "Gotjang", agency: "Agency app (for Scan)" },
   deliveryApp: "Delivery app",
   openApp: "Open an app",

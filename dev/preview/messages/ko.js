@@ -6,7 +6,7 @@ export const ko = {
     send: "테스트 배차 받기",
     skipAndSend: "설정 건너뛰고 배차 받기"
   },
-  tab: { delivery: "배달", phone: "휴대폰", account: "계정·데이터" },
+  tab: { delivery: "배달", phone: "휴대폰", other: "더 보기" },
   app: { gotjang: "곧장", agency: "배달대행 앱 (스캔용)" },
   deliveryApp: "배달 앱",
   openApp: "앱 열기",

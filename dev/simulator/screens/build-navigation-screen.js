@@ -1,6 +1,6 @@
 import { getAppLabel } from "../apps/app-catalog";
 import { layoutScreen } from "./layout-screen";
-import { createCard, createText } from "./views";
+import { createCard, createRow, createText } from "./views";
 
 const PHASE_TEXTS = { search: "검색 결과", preview: "경로 미리보기", guiding: "안내 중" };
 
@@ -14,11 +14,16 @@ const START_BUTTON = {
 };
 
 function createDestinationViews({ destination: { name, lat, lng }, phase }, hasStartButton) {
+  const details = [
+    createText(PHASE_TEXTS[phase]),
+    lat !== null && createText(`${lat}, ${lng}`, "caption")
+  ];
   return [
-    createText(PHASE_TEXTS[phase], "caption"),
     createText(name ?? "지도에서 고른 위치", "title"),
-    lat !== null && createText(`${lat}, ${lng}`, "caption"),
-    phase === "preview" && hasStartButton && START_BUTTON
+    createRow([
+      { children: details, weight: 2 },
+      phase === "preview" && hasStartButton && START_BUTTON
+    ])
   ];
 }
 
@@ -29,7 +34,7 @@ export function buildNavigationScreen({ packageName, route, hasStartButton = tru
     : [createText("어디로 갈까요?", "title")];
   const views = [
     { appearance: "map", dock: "fill", node: { contentDescription: "지도" } },
-    createCard([createText(getAppLabel(packageName)), ...details])
+    createCard([createText(getAppLabel(packageName), "caption"), ...details])
   ];
   return { packageName, ...layoutScreen(views, display) };
 }

@@ -16,7 +16,7 @@ function openSecondPhone() {
   window.open(SECOND_PHONE_URL, "_blank", "noopener");
 }
 
-export function AccountControls() {
+export function OtherControls() {
   const { t } = useTranslation();
   const phone = usePhone();
   const actions = [
