@@ -1,99 +1,86 @@
 import { formatStreetAddress } from "@/address/address";
-import { isOrdinaryDongWord, isOrdinaryRoadWord } from "@/address/ordinary-words";
+import { isOrdinaryLotWord, isOrdinaryRoadWord } from "@/address/ordinary-words";
+import { findNextNumber, isAmbiguousNumber } from "@/address/parse-number";
 import { parseRegion } from "@/address/parse-region";
 import { parseStreet } from "@/address/parse-street";
-import { ROAD_LIKE_DONG_NAMES } from "@/address/region-names";
+import { ROAD_LIKE_DONG_DISTRICTS } from "@/address/region-names";
 
-/** The last syllable of a street name, 지하 or 산, and the numbers: "-4" or "번지 4호". */
-const NUMBER_PATTERN =
-  /[로길동리가개]\s{0,8}(?:(지하|산)\s{0,3})?(\d{1,5})(?!\d)(?:(?: ?- ?|의 ?)(\d{1,4})(?![\d층동])| ?번지 ?(\d{1,2})호)?( ?번지)?/g;
-
-/** After the number, these make it an amount, a time, a phone number or part of a street name. */
-const NON_ADDRESS_SUFFIX_PATTERN = new RegExp(
-  "^(?:[.:/]\\d|-\\d+-|,\\d{3}(?:,\\d{3})* ?[원￦₩]|,[05]00(?![\\d호동])|[%#*a-z]|[A-Z](?![\\d동-])|" +
-    "[가-힣\\d.]{0,6}[로길] ?(?:지하 ?)?\\d| ?번 ?[가-힣]{0,2}길| 길 ?\\d|" +
-    " ?(?:원|개|건|분|초|층|호|번|인분|km|m)(?![가-힣A-Za-z]))"
-);
-
-/** A counter, or the ending of a street name, attached to the number. */
-const COUNTER_PATTERN =
-  /^(?:[원개건분초층호번동가리길차시명칸잔병장인회일월년만천통반]|[가-힣]길|단지|공구|미터|블[록럭]|세트|마리|그릇|공기)/;
-const MAX_SUFFIX_LENGTH = 16;
-
-// Each replacement has the length of what it replaces, so indexes refer to the original text.
-const VARIANT_CHARACTER_PATTERN = /[０-９‐-―−－ㆍ\u200b-\u200f\u2060]/g;
+/** Full-width digits, dashes, the Korean middle dot, and every kind of space but the plain one. */
+const VARIANT_CHARACTER_PATTERN = /[０-９－‐-―−ㆍ\t-\r\u00a0\u2000-\u200f\u202f\u2060\u3000]/g;
 
 /**
  * Finds every road and lot address in `text`, in order. Time is linear in the text's length.
  *
- * @returns {{ address: object, startIndex: number, endIndex: number }[]}
+ * @returns {{ address: import("@/address/address").Address, startIndex: number, endIndex: number }[]}
  */
 export function findAddresses(text) {
-  const normalizedText = text.replace(VARIANT_CHARACTER_PATTERN, normalizeCharacter);
+  const normalizedText = normalizeCharacters(text);
   const matches = [];
-  let minIndex = 0;
-  let numberMatch;
-  NUMBER_PATTERN.lastIndex = 0;
-  while ((numberMatch = NUMBER_PATTERN.exec(normalizedText))) {
-    const match = parseCandidate(normalizedText, minIndex, numberMatch);
-    if (!match) continue;
+  let match = findNextAddress(normalizedText, 0);
+  while (match) {
     matches.push(match);
-    minIndex = match.endIndex;
+    match = findNextAddress(normalizedText, match.endIndex);
   }
   return matches;
 }
 
-function normalizeCharacter(character) {
-  if (character >= "０") return character.normalize("NFKC");
-  if (character === "ㆍ") return "·";
-  return /[‐-―−－]/.test(character) ? "-" : " ";
+/** Replaces one character by one, so that an index refers to the original text as well. */
+export function normalizeCharacters(text) {
+  return text.replace(VARIANT_CHARACTER_PATTERN, normalizeCharacter);
 }
 
-function parseCandidate(text, minIndex, numberMatch) {
-  const [matchedText, modifier, mainDigits, subDigits, lotSubDigits, lotMarker] = numberMatch;
-  const endIndex = numberMatch.index + matchedText.length;
-  const hasLotMarker = Boolean(lotMarker ?? lotSubDigits);
-  const suffix = hasLotMarker ? "" : text.slice(endIndex, endIndex + MAX_SUFFIX_LENGTH);
-  const subNumber = Number(subDigits ?? lotSubDigits ?? 0);
-  if (Number(mainDigits) === 0 || NON_ADDRESS_SUFFIX_PATTERN.test(suffix)) return null;
-  if (subNumber === 0 && COUNTER_PATTERN.test(suffix)) return null;
+function normalizeCharacter(character) {
+  if (character >= "－") return character.normalize("NFKC");
+  if (character === "ㆍ") return "·";
+  return /[‐-―−]/.test(character) ? "-" : " ";
+}
 
-  const name = parseStreet(text, minIndex, numberMatch.index + 1);
+/** The first address that starts at or after `minIndex` in `normalizedText`, or null. */
+export function findNextAddress(normalizedText, minIndex) {
+  let number = findNextNumber(normalizedText, minIndex);
+  while (number) {
+    const match = parseCandidate(normalizedText, minIndex, number);
+    if (match) return match;
+    number = findNextNumber(normalizedText, number.endIndex);
+  }
+  return null;
+}
+
+function parseCandidate(text, minIndex, number) {
+  const name = parseStreet(text, minIndex, number.streetEndIndex);
   if (!name) return null;
-  const { province, district, township, wordCount } = parseRegion(name.precedingWords);
-  const type = ROAD_LIKE_DONG_NAMES.has(`${district} ${name.street}`) ? "lot" : name.type;
-  if (modifier === (type === "lot" ? "지하" : "산")) return null;
+  const { street, precedingWords, wordIndexes } = name;
+  const { mainNumber, subNumber, isUnderground, isMountain } = number;
+  const { province, district, regionText, wordCount } = parseRegion(precedingWords);
+  const type = ROAD_LIKE_DONG_DISTRICTS.get(street) === district ? "lot" : name.type;
+  if (type === "lot" ? isUnderground : isMountain) return null;
+  if (wordCount === 0 && !isPlausibleWithoutRegion(name, number)) return null;
 
   const address = {
     type,
     province,
     district,
-    street: name.street,
-    mainNumber: Number(mainDigits),
+    street,
+    mainNumber,
     subNumber,
-    isUnderground: modifier === "지하",
-    isMountain: modifier === "산"
+    isUnderground,
+    isMountain,
+    text: regionText
   };
-  const hasRegion = wordCount > 0;
-  if (!hasRegion && !isPlausibleWithoutRegion(address, { ...name, hasLotMarker, suffix })) {
-    return null;
-  }
-  const parts = [province, district, township, formatStreetAddress(address)];
-  address.text = parts.filter(Boolean).join(" ");
-  const startIndex = name.wordIndexes[name.precedingWords.length - wordCount];
-  return { address, startIndex, endIndex };
+  address.text += formatStreetAddress(address);
+  const startIndex = wordIndexes[precedingWords.length - wordCount];
+  return { address, startIndex, endIndex: number.endIndex };
 }
 
 /** Without a region, a menu line ("닭다리 2") or a request ("뒤로 2") has the same shape. */
-function isPlausibleWithoutRegion(address, { isRespaced, hasLotMarker, suffix }) {
-  const { type, street, mainNumber, subNumber, isMountain } = address;
-  if (subNumber === 0 && /^[가-힣]/.test(suffix)) return false;
-  if (type === "road") return !isOrdinaryRoadWord(street) && !/(?:거리|고개)$/.test(street);
+function isPlausibleWithoutRegion({ type, street, isRespaced }, number) {
+  const { mainNumber, subNumber, isMountain, hasLotMarker } = number;
+  if (isAmbiguousNumber(number)) return false;
+  if (type === "road") return !isOrdinaryRoadWord(street);
   if (hasLotMarker || isMountain) return true;
-  // "래미안 3동 201" is a building of a complex, and "102-1504" a building and a unit.
+  // "래미안 3동 201" is a building of a complex, and "가동 102-1504" a building and a unit.
   if (isRespaced && !street.endsWith("가")) return false;
-  const isRoundPrice = mainNumber >= 1000 && mainNumber % 100 === 0;
-  const hasLotNumberShape = subNumber > 0 ? subNumber < 1000 : mainNumber >= 100 && !isRoundPrice;
-  if (street.endsWith("리")) return hasLotNumberShape;
-  return !isOrdinaryDongWord(street) || (subNumber > 0 && hasLotNumberShape);
+  if (isOrdinaryLotWord(street)) return mainNumber >= 10 && subNumber > 0 && subNumber < 100;
+  // Many nouns end in 리, and a ri is rarely written without its 읍 or 면.
+  return !street.endsWith("리") || mainNumber >= (subNumber > 0 ? 10 : 100);
 }

@@ -1,5 +1,5 @@
 import { withRegionOf } from "@/address/address";
-import { findAddresses } from "@/address/find-addresses";
+import { findNextAddress, normalizeCharacters } from "@/address/find-addresses";
 
 /**
  * Parses the Korean address in `text`. Delivery apps show the lot and road forms of one building
@@ -9,8 +9,9 @@ import { findAddresses } from "@/address/find-addresses";
  * @returns {?import("@/address/address").Address}
  */
 export function parseAddress(text) {
-  const [firstMatch, secondMatch] = findAddresses(text.normalize("NFC"));
-  if (!firstMatch) return null;
-  const isLotThenRoad = firstMatch.address.type === "lot" && secondMatch?.address.type === "road";
-  return isLotThenRoad ? withRegionOf(secondMatch.address, firstMatch.address) : firstMatch.address;
+  const normalizedText = normalizeCharacters(text.normalize("NFC"));
+  const match = findNextAddress(normalizedText, 0);
+  if (match?.address.type !== "lot") return match?.address ?? null;
+  const nextAddress = findNextAddress(normalizedText, match.endIndex)?.address;
+  return nextAddress?.type === "road" ? withRegionOf(nextAddress, match.address) : match.address;
 }

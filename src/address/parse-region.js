@@ -1,10 +1,5 @@
 import { isOrdinaryTownshipWord } from "@/address/ordinary-words";
-import {
-  BOROUGH_NAMES,
-  CITY_NAMES,
-  COUNTY_NAMES,
-  PROVINCE_SHORT_NAMES
-} from "@/address/region-names";
+import { CITY_NAMES, DISTRICT_NAMES, PROVINCE_SHORT_NAMES } from "@/address/region-names";
 
 const LOCALITY_PATTERN = /^[가-힣][가-힣\d.·]{0,7}(?:동|리|\d가)$/;
 const TOWNSHIP_PATTERN = /^[가-힣][가-힣\d]{0,4}[읍면]$/;
@@ -15,16 +10,32 @@ const MAX_REGION_NAME_LENGTH = 9;
 const STREET_START_PATTERN = /^(?:[가-힣][동리]|[^청장민립][^로길].*[로길동리가읍면구])/;
 const LEADING_TOWNSHIP_PATTERN = /^[가-힣]{2,3}[읍면](?=[가-힣][^로길].|[가-힣]리$)/;
 
+const NO_REGION = { province: null, district: null, regionText: "", wordCount: 0 };
+
+function isProvinceName(text) {
+  return PROVINCE_SHORT_NAMES.has(text);
+}
+
+function isLocalityName(text) {
+  return !isDistrictName(text) && LOCALITY_PATTERN.test(text) && !completeDistrictName(text);
+}
+
 function isDistrictName(text) {
-  return BOROUGH_NAMES.has(text) || CITY_NAMES.has(text) || COUNTY_NAMES.has(text);
+  return DISTRICT_NAMES.has(text);
 }
 
 export function isRegionName(text) {
-  return PROVINCE_SHORT_NAMES.has(text) || isDistrictName(text);
+  return DISTRICT_NAMES.has(text) || PROVINCE_SHORT_NAMES.has(text);
+}
+
+/** The district whose name is `stem` and a suffix, such as "강남구" for "강남", or null. */
+export function completeDistrictName(stem) {
+  if (stem.length < 2) return null;
+  return [`${stem}시`, `${stem}구`, `${stem}군`].find(isDistrictName) ?? null;
 }
 
 export function isTownshipName(text) {
-  return TOWNSHIP_PATTERN.test(text);
+  return (text.endsWith("읍") || text.endsWith("면")) && TOWNSHIP_PATTERN.test(text);
 }
 
 /**
@@ -55,46 +66,57 @@ function splitTownshipName(text) {
  * Reads the region from the end of `words`, the words in front of a street name.
  *
  * @param {string[]} words
- * @returns {{ province: ?string, district: ?string, township: ?string, wordCount: number }}
- *   `wordCount` counts the trailing words that belong to the address.
+ * @returns {{ province: ?string, district: ?string, regionText: string, wordCount: number }}
+ *   `regionText` ends with a space; `wordCount` counts the trailing words that it came from.
  */
 export function parseRegion(words) {
-  const remainingWords = [...words];
-  const takeWord = (isMatch) =>
-    isMatch(remainingWords.at(-1) ?? "") ? remainingWords.pop() : null;
-
+  const remainingWords = words.slice();
   // A dong or ri in front of a road is skipped: it adds nothing, and it can be a person's name.
-  takeWord((word) => LOCALITY_PATTERN.test(word) && !isRegionName(`${word}시`));
-  const township = takeWord(isTownshipName);
+  takeWord(remainingWords, isLocalityName);
+  const township = takeWord(remainingWords, isTownshipName);
   const district = takeDistrict(remainingWords);
-  const province = takeWord((word) => PROVINCE_SHORT_NAMES.has(word));
+  const province = takeWord(remainingWords, isProvinceName);
 
-  if (!province && !district && (!township || isOrdinaryTownshipWord(township))) {
-    return { province: null, district: null, township: null, wordCount: 0 };
-  }
-  return { province, district, township, wordCount: words.length - remainingWords.length };
+  if (!province && !district && (!township || isOrdinaryTownshipWord(township))) return NO_REGION;
+  const regionText = appendSpace(province) + appendSpace(district) + appendSpace(township);
+  return { province, district, regionText, wordCount: words.length - remainingWords.length };
+}
+
+function takeWord(words, isMatch) {
+  return words.length > 0 && isMatch(words[words.length - 1]) ? words.pop() : null;
+}
+
+function appendSpace(name) {
+  return name ? `${name} ` : "";
 }
 
 /** Removes the district from the end of `words` and returns it, such as "성남시 분당구". */
 function takeDistrict(words) {
-  const lastWord = words.at(-1) ?? "";
-  const previousWord = words.at(-2) ?? "";
-  // A district that was created after the name lists is recognized by the name in front of it.
-  const isUnlistedDistrict =
-    DISTRICT_PATTERN.test(lastWord) && !isRegionName(lastWord) && isRegionName(previousWord);
-  if (!isDistrictName(lastWord) && !isUnlistedDistrict) return takeCity(words);
+  if (words.length === 0) return null;
+  const previousWord = words[words.length - 2];
+  const district = getDistrictName(words[words.length - 1], previousWord);
+  if (!district) return takeCity(words);
 
   words.pop();
   // 광주시 in front of a borough is the former metropolitan city, not the city in 경기도.
-  const hasCity = lastWord.endsWith("구") && !PROVINCE_SHORT_NAMES.has(previousWord);
-  const city = hasCity ? takeCity(words) : null;
-  return city ? `${city} ${lastWord}` : lastWord;
+  const city = district.endsWith("구") && !isProvinceName(previousWord) ? takeCity(words) : null;
+  return city ? `${city} ${district}` : district;
+}
+
+/**
+ * After another region name, a district may lack its suffix or be newer than the name lists. On
+ * its own, "강남" often means a wider area, and "부재시" is no city.
+ */
+function getDistrictName(word, previousWord) {
+  if (isDistrictName(word)) return word;
+  if (!isRegionName(previousWord)) return null;
+  const isUnlistedDistrict = DISTRICT_PATTERN.test(word) && !isProvinceName(word);
+  return completeDistrictName(word) ?? (isUnlistedDistrict ? word : null);
 }
 
 /** Also accepts a city without its suffix: "수원" gives "수원시". */
 function takeCity(words) {
-  const lastWord = words.at(-1) ?? "";
+  const lastWord = words[words.length - 1];
   if (CITY_NAMES.has(lastWord)) return words.pop();
-  const isProvince = PROVINCE_SHORT_NAMES.has(lastWord) && !PROVINCE_SHORT_NAMES.has(words.at(-2));
-  return CITY_NAMES.has(`${lastWord}시`) && !isProvince ? `${words.pop()}시` : null;
+  return !isProvinceName(lastWord) && CITY_NAMES.has(`${lastWord}시`) ? `${words.pop()}시` : null;
 }

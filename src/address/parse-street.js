@@ -1,18 +1,27 @@
-import { isRegionName, isTownshipName, splitRegionNames } from "@/address/parse-region";
+import {
+  completeDistrictName,
+  isRegionName,
+  isTownshipName,
+  splitRegionNames
+} from "@/address/parse-region";
 
 /** Longer than any region and street together. It bounds the work for one candidate. */
 const MAX_PREFIX_LENGTH = 64;
 const MAX_STREET_LENGTH = 24;
 
-// Any other visible character is a word of its own, so punctuation ends a region.
-const WORD_PATTERN = /[가-힣A-Z\d]+(?:[.·]\d[가-힣\d]*)*|\S/g;
+/** Everything up to the last character that cannot be part of a region or a street name. */
+const LEADING_TEXT_PATTERN = /^.*(?:[^가-힣A-Z\d .·]|[.·](?!\d))/s;
+const SEPARATOR_PATTERN = /[^가-힣\d ]/;
 
 /** The part of a name that people separate with a space: "장신로 82번길", "금남로 5가". */
 const NAME_CONTINUATION_PATTERN =
   /^(?:\d+번?[가-힣]?길|\d+번[가-힣]{2}길|\d{1,2}(?:로(?:\d.*)?|가|동|리)|번[가-힣]?길|[가나다라안]?길|대?로|가)$/;
 
+/** No region name follows these, so the next word is a street however it starts. */
+const LAST_REGION_LEVEL_PATTERN = /(?:[^대]구|..대구|군|읍|면)$/;
 const ROAD_PATTERN = /^[가-힣A-Z\d][가-힣A-Z\d.·]*(?:로|길|거리|고개)$/;
-const LOT_PATTERN = /^[가-힣]+(?:\d{1,2}(?:[.·]\d{1,2})*가?)?[동리]$|^[가-힣]{2,}\d{1,2}가$/;
+const LOT_PATTERN =
+  /^[가-힣]+(?:\d{1,2}(?:[.·]\d{1,2})*(?:가제?\d?)?)?[동리]$|^[가-힣]{2,}\d{1,2}가$/;
 
 /**
  * Reads the street name that ends at `endIndex`, without looking in front of `minIndex`.
@@ -34,40 +43,45 @@ export function parseStreet(text, minIndex, endIndex) {
 }
 
 function splitWords(text, minIndex, endIndex) {
-  const startIndex = Math.max(minIndex, endIndex - MAX_PREFIX_LENGTH);
-  const prefix = text.slice(startIndex, endIndex);
+  let prefix = text.slice(Math.max(minIndex, endIndex - MAX_PREFIX_LENGTH), endIndex);
+  if (SEPARATOR_PATTERN.test(prefix)) prefix = prefix.replace(LEADING_TEXT_PATTERN, "");
   const words = [];
   const wordIndexes = [];
-  let offset = 0;
-  for (const word of prefix.match(WORD_PATTERN)) {
-    offset = prefix.indexOf(word, offset);
-    for (const part of splitRegionNames(word)) {
-      words.push(part);
-      wordIndexes.push(startIndex + offset);
-      offset += part.length;
-    }
-  }
+  let wordIndex = endIndex - prefix.length;
+  const addWord = (word) => {
+    words.push(word);
+    wordIndexes.push(wordIndex);
+    wordIndex += word.length;
+  };
+  prefix.split(" ").forEach((word) => {
+    if (canHoldRegionName(word, words)) splitRegionNames(word).forEach(addWord);
+    else if (word) addWord(word);
+    wordIndex += 1;
+  });
   return { words, wordIndexes };
+}
+
+function canHoldRegionName(word, precedingWords) {
+  if (word.length < 4 || isRegionName(word)) return false;
+  return !LAST_REGION_LEVEL_PATTERN.test(precedingWords[precedingWords.length - 1] ?? "");
 }
 
 /** Whether the last of `words` is the first part of the name that ends with `street`. */
 function isNameContinued(words, street) {
-  const previousWord = words.at(-1);
-  if (!/[가-힣\d]$/.test(previousWord)) return false;
-  if (/^\d+$/.test(previousWord)) return /^(?:번[가-힣]?)?길$|^가$/.test(street);
-  if (isRegionName(previousWord) && previousWord.length > 2) return false;
-  if (isTownshipName(previousWord)) return false;
+  const previousWord = words[words.length - 1];
+  if (isRegionName(previousWord) || isTownshipName(previousWord)) return false;
+  if (/\d$/.test(previousWord)) return /^(?:번[가-힣]?)?길$|^가$/.test(street);
+  if (!/[가-힣]$/.test(previousWord)) return false;
   if (NAME_CONTINUATION_PATTERN.test(street)) {
     // "역삼동 3동" is a dong followed by a building.
-    return !(/[동리]$/.test(street) && /[동리가\d]$/.test(previousWord));
+    return !(/[동리]$/.test(street) && /[동리가]$/.test(previousWord));
   }
   // A short word between the region and a road belongs to the road: "남구 테크노 산업로".
   const regionWord = words.at(-2) ?? "";
   return (
     previousWord.length <= 4 &&
     !/.[동리가시군구]$/.test(previousWord) &&
-    !isRegionName(previousWord) &&
-    !isRegionName(`${previousWord}시`) &&
+    !completeDistrictName(previousWord) &&
     /[로길]$/.test(street) &&
     (isRegionName(regionWord) || isTownshipName(regionWord))
   );

@@ -36,7 +36,7 @@ export const CITY_NAMES = createNameSet(
   제주 서귀포`
 );
 
-export const COUNTY_NAMES = createNameSet(
+const COUNTY_NAMES = createNameSet(
   "군",
   `기장 달성 군위 강화 옹진 울주 연천 가평 양평 홍천 횡성 영월 평창 정선 철원 화천 양구 인제 고성
   양양 보은 옥천 영동 증평 진천 괴산 음성 단양 금산 부여 서천 청양 홍성 예산 태안 완주 진안 무주
@@ -45,7 +45,7 @@ export const COUNTY_NAMES = createNameSet(
   하동 산청 함양 거창 합천`
 );
 
-export const BOROUGH_NAMES = createNameSet(
+const BOROUGH_NAMES = createNameSet(
   "구",
   `중 동 서 남 북 종로 용산 성동 광진 동대문 중랑 성북 강북 도봉 노원 은평 서대문 마포 양천 강서
   구로 금천 영등포 동작 관악 서초 강남 송파 강동 영도 부산진 동래 해운대 사하 금정 연제 수영 사상
@@ -54,8 +54,13 @@ export const BOROUGH_NAMES = createNameSet(
   병점 동탄 상당 서원 흥덕 청원 동남 서북 완산 덕진 의창 성산 마산합포 마산회원 진해`
 );
 
+export const DISTRICT_NAMES = new Set([...CITY_NAMES, ...COUNTY_NAMES, ...BOROUGH_NAMES]);
+
 /** Legal dongs that are named like a road, in districts that have no road of that name. */
-export const ROAD_LIKE_DONG_NAMES = new Set(["종로구 세종로", "중구 시장북로"]);
+export const ROAD_LIKE_DONG_DISTRICTS = new Map([
+  ["세종로", "종로구"],
+  ["시장북로", "중구"]
+]);
 
 function createNameSet(suffix, stems) {
   return new Set(stems.split(/\s+/).map((stem) => stem + suffix));

@@ -34,10 +34,6 @@ export function resolveBuilding(address, streets, near) {
       candidate !== nearest && (candidate.point || !roadSections.includes(candidate.street))
   );
   if (candidates.length > 1 && !isUnambiguous(nearest, competitors, near)) return null;
-  // The address names one of these villages, and the rider's position cannot tell which.
-  if (township && competitors.some(({ street }) => street.district === nearest.street.district)) {
-    return null;
-  }
   return { ...nearest.point, province: nearest.street.province, district: nearest.street.district };
 }
 

@@ -1,4 +1,5 @@
 import { createHashKey } from "@/address/create-hash-key";
+import { parseAddress } from "@/address/parse-address";
 
 const AMOUNT_PATTERN = /^(\d{1,3}(?:,\d{3}){1,2}|\d{1,8}) ?원$/;
 
@@ -35,4 +36,16 @@ export function findNumber(labels, pattern) {
 
 export function createStoreKey(storeName) {
   return storeName ? createHashKey(storeName) : null;
+}
+
+/**
+ * Reads the lines of a pickup stop: the store's name, then its address. The name is never the
+ * address, however it looks, and a single line that looks like an address could be either.
+ */
+export function parseStoreLines([storeName = "", ...addressLines]) {
+  const isAmbiguous = addressLines.length === 0 && parseAddress(storeName) !== null;
+  return {
+    storeKey: isAmbiguous ? null : createStoreKey(storeName),
+    pickupAddress: parseAddress(addressLines.join("\n"))
+  };
 }

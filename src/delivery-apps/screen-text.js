@@ -57,6 +57,12 @@ export function hasLabel(screenText, candidates) {
   return findLabel(screenText, candidates) >= 0;
 }
 
+/** The label after the first one that equals `caption`, or "". */
+export function getLabelAfter({ labels }, caption) {
+  const captionIndex = labels.indexOf(caption);
+  return captionIndex < 0 ? "" : (labels[captionIndex + 1] ?? "");
+}
+
 /** The index of the first label that matches `pattern`, or -1. */
 export function findMatchingLabel({ labels }, pattern) {
   return labels.findIndex((label) => pattern.test(label));

@@ -3,7 +3,8 @@ import { hasCoordinates } from "@/geo/calculate-distance";
 const NAVER_ACTIONS = { bicycle: "route/bicycle", walking: "route/walk" };
 const KAKAO_MAP_MODES = { bicycle: "bicycle", walking: "foot" };
 
-/** Motorcycles are banned from motor-only roads. Naver and Kakao Map have no such parameter. */
+// Only cars may use motor-only roads. Tmap and Kakao Navi have no bicycle or walking mode, so
+// those get the motorcycle route too. Naver and Kakao Map have no motorcycle parameter.
 const TMAP_MOTORCYCLE_PARAMETERS = { guideoption: 6 };
 const KAKAO_NAVI_MOTORCYCLE_OPTIONS = { vehicle_type: "7", rpoption: "4" };
 const KAKAO_NAVI_CAR_OPTIONS = { vehicle_type: "1" };
@@ -52,7 +53,7 @@ function buildTmapUrl({ vehicle, destination }) {
     goalname: address,
     goalx: lng,
     goaly: lat,
-    ...(vehicle === "motorcycle" && TMAP_MOTORCYCLE_PARAMETERS)
+    ...(vehicle !== "car" && TMAP_MOTORCYCLE_PARAMETERS)
   });
 }
 
@@ -60,7 +61,6 @@ function buildTmapUrl({ vehicle, destination }) {
 function buildKakaoNaviUrl({ vehicle, destination, config }) {
   const { applicationId, kakaoAppKey, kakaoKeyHash } = config;
   if (!hasCoordinates(destination) || !kakaoAppKey || !kakaoKeyHash) return null;
-  // It has no bicycle or walking mode. The two-wheeler route keeps both off motor-only roads.
   const vehicleOptions = vehicle === "car" ? KAKAO_NAVI_CAR_OPTIONS : KAKAO_NAVI_MOTORCYCLE_OPTIONS;
   const { address, lat, lng } = destination;
   return buildUrl("kakaonavi-sdk://navigate", {

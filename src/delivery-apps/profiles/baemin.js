@@ -1,6 +1,11 @@
 import { createHashKey } from "@/address/create-hash-key";
 import { parseAddress } from "@/address/parse-address";
-import { createStoreKey, findNumber, readCaptionedAmount } from "@/delivery-apps/field-values";
+import {
+  createStoreKey,
+  findNumber,
+  parseStoreLines,
+  readCaptionedAmount
+} from "@/delivery-apps/field-values";
 import { getPlatformDay } from "@/delivery-apps/income-dates";
 import {
   createBannerTarget,
@@ -9,8 +14,8 @@ import {
   findSubtreeEnd
 } from "@/delivery-apps/node-tree";
 import {
-  findLabel,
   findMatchingLabel,
+  getLabelAfter,
   hasLabel,
   readScreenText,
   sliceByNodes,
@@ -54,7 +59,6 @@ const LEGS = [
     contactLabel: "고객연결"
   }
 ];
-const [PICKUP_LEG] = LEGS;
 const FREE_TEXT_HEADINGS = ["고객 요청사항", "가게 요청사항", "공동현관 비밀번호"];
 const ADDRESS_TERMINATORS = ["도움요청", "길찾기", "주문정보", "가게명", ...FREE_TEXT_HEADINGS];
 const ORDER_CODE_PATTERN = /^[A-Z\d]{8,16}$/;
@@ -107,18 +111,9 @@ function parseOfferCards(screen) {
     : 1;
 
   const isComplete = fee !== null && orders.length > 0 && orders.every((order) => order.isComplete);
-  const createTarget = (button, labelPattern) => {
-    const labelNodeIndex = button.nodeIndexes[findMatchingLabel(button, labelPattern)];
-    if (!isComplete || labelNodeIndex === undefined) return null;
-    const acceptLabelIndex = findMatchingLabel(acceptButton, offer.acceptLabel);
-    if (acceptLabelIndex < 0) return null;
-    return createClickTarget(screen.nodes, labelNodeIndex, [
-      ...orders.flatMap((order) => order.nodeIndexes),
-      ...total.nodeIndexes,
-      acceptButton.nodeIndexes[acceptLabelIndex],
-      labelNodeIndex
-    ]);
-  };
+  const cardNodeIndexes = isComplete
+    ? [...orders, total].flatMap((part) => part.nodeIndexes)
+    : null;
   return {
     kind: "offer",
     fee,
@@ -126,11 +121,19 @@ function parseOfferCards(screen) {
     orders: orders.map((order) => order.summary),
     offerKey: createHashKey(fee, orderCount, ...orders.map((order) => order.identity)),
     countdownSeconds: findNumber(acceptButton.labels, COUNTDOWN_PATTERN),
-    pressTargets: {
-      accept: createTarget(acceptButton, offer.acceptLabel),
-      reject: createTarget(rejectButton, offer.rejectLabel)
-    }
+    pressTargets:
+      cardNodeIndexes && createOfferTargets(offer, acceptButton, rejectButton, cardNodeIndexes)
   };
+}
+
+/** The accept label holds a bundle's order count, so a rejection rests on it too. */
+function createOfferTargets(offer, acceptButton, rejectButton, cardNodeIndexes) {
+  const acceptIndex = acceptButton.nodeIndexes[findMatchingLabel(acceptButton, offer.acceptLabel)];
+  const rejectIndex = rejectButton.nodeIndexes[findMatchingLabel(rejectButton, offer.rejectLabel)];
+  if (acceptIndex === undefined) return null;
+  const createTarget = (nodeIndex) =>
+    createClickTarget(acceptButton.nodes, nodeIndex, [...cardNodeIndexes, acceptIndex, nodeIndex]);
+  return { accept: createTarget(acceptIndex), reject: createTarget(rejectIndex) };
 }
 
 /** A card's labels are its descendants or, in a flattened tree, the nodes up to the next part. */
@@ -169,17 +172,19 @@ function parseCard(card) {
   // A return job has the customer's masked address under 픽업지 and the store under 전달지.
   const isReturnJob = origin.text.includes("****") && !destination.text.includes("****");
   const [store, customer] = isReturnJob ? [destination, origin] : [origin, destination];
-  const customerAddress = parseAddress(customer.text);
+  const [storeName] = store.text.split("\n");
+  const isComplete = Boolean(origin.text && destination.text);
+  const customerAddress = isComplete ? parseAddress(customer.text) : null;
   return {
     fee,
     summary: {
       fee: fee.amount,
-      storeKey: createStoreKey(store.text.split("\n")[0]),
+      storeKey: createStoreKey(storeName),
       pickupAddress: isReturnJob ? customerAddress : null,
       deliveryAddress: isReturnJob ? null : customerAddress
     },
-    isComplete: Boolean(origin.text && destination.text),
-    identity: [origin.text, destination.text],
+    isComplete,
+    identity: [storeName, customerAddress?.text ?? customer.text],
     nodeIndexes: [...origin.nodeIndexes, ...destination.nodeIndexes, ...fee.nodeIndexes]
   };
 }
@@ -233,46 +238,45 @@ function parseJobEnd(screen) {
     return { kind: "completed", fee: readCaptionedAmount(screen, "배달료").amount };
   }
   if (hasLabel(screen, ["이미 전달완료된 배달입니다."])) return { kind: "completed" };
-  const isCancelled = hasDialogButton && hasLabel(screen, ["배차취소", "배차가 취소되었습니다."]);
+  const isCancelled = hasDialogButton && hasLabel(screen, ["배차가 취소되었습니다."]);
   return isCancelled ? { kind: "cancelled" } : null;
 }
 
 function parseJobSheet(screen) {
   const { labels } = screen;
   const statusButton = getSubtreeText(screen, STATUS_BUTTON_ID);
-  const contactLabels = LEGS.map((leg) => leg.contactLabel);
-  const contactIndex = findLabel(screen, contactLabels);
-  if (statusButton.labels.length === 0 && contactIndex < 0) return null;
-
-  // Between two legs the button and the heading can disagree, and the address be either leg's.
   const shownLegs = LEGS.filter(
-    (leg) => labels.includes(leg.heading) || hasLabel(statusButton, leg.buttonLabels)
+    ({ heading, buttonLabels, contactLabel }) =>
+      hasLabel(statusButton, buttonLabels) ||
+      (labels.includes(heading) &&
+        (statusButton.labels.length > 0 || labels.includes(contactLabel)))
   );
-  if (shownLegs.length !== 1) return { kind: "other" };
-  const [leg] = shownLegs;
-  const contactLabel = labels[contactIndex];
-  const isOtherLegContact = contactLabel && contactLabel !== leg.contactLabel;
-  if (isOtherLegContact && !labels.includes(leg.heading)) return { kind: "other" };
+  if (shownLegs.length === 0) return null;
+  // Between two legs the button and the heading can disagree, and the address be either leg's.
+  if (shownLegs.length > 1) return { kind: "other" };
 
-  // The contact button has its label twice. A store's name stands above its address.
-  const valueIndex = contactIndex + (labels[contactIndex + 1] === contactLabel ? 2 : 1);
-  const lines = contactLabel
-    ? takeLabels(screen, valueIndex, { maxCount: 3, terminators: ADDRESS_TERMINATORS })
-    : [];
-  const storeName = contactLabel === PICKUP_LEG.contactLabel ? lines.shift() : null;
-  const orderCode = getLabelAfter(labels, "주문정보");
+  const [{ kind, contactLabel }] = shownLegs;
+  const lines = readStopLines(screen, contactLabel);
+  const orderCode = getLabelAfter(screen, "주문정보");
   return {
-    kind: leg.kind,
-    [`${leg.kind}Address`]: parseAddress(lines.join("\n")),
+    kind,
     orderCode: ORDER_CODE_PATTERN.test(orderCode) ? orderCode : null,
-    storeKey: createStoreKey(storeName ?? getLabelAfter(labels, "가게명")),
-    isAddressExpected: true
+    isAddressExpected: true,
+    ...(kind === "pickup"
+      ? parseStoreLines(lines)
+      : {
+          storeKey: createStoreKey(getLabelAfter(screen, "가게명")),
+          deliveryAddress: parseAddress(lines.join("\n"))
+        })
   };
 }
 
-function getLabelAfter(labels, caption) {
-  const captionIndex = labels.indexOf(caption);
-  return captionIndex < 0 ? "" : (labels[captionIndex + 1] ?? "");
+/** The stop stands below the leg's contact button, which has its label twice. */
+function readStopLines(screen, contactLabel) {
+  const contactIndex = screen.labels.indexOf(contactLabel);
+  if (contactIndex < 0) return [];
+  const startIndex = contactIndex + (screen.labels[contactIndex + 1] === contactLabel ? 2 : 1);
+  return takeLabels(screen, startIndex, { maxCount: 3, terminators: ADDRESS_TERMINATORS });
 }
 
 function parseIdle(screen) {

@@ -1,11 +1,17 @@
 import { createHashKey } from "@/address/create-hash-key";
 import { parseAddress } from "@/address/parse-address";
-import { createStoreKey, findNumber, parseAmount } from "@/delivery-apps/field-values";
+import {
+  createStoreKey,
+  findNumber,
+  parseAmount,
+  parseStoreLines
+} from "@/delivery-apps/field-values";
 import { inferDate } from "@/delivery-apps/income-dates";
 import { createBannerTarget, createClickTarget, findAncestorWith } from "@/delivery-apps/node-tree";
 import {
   findLabel,
   findMatchingLabel,
+  getLabelAfter,
   hasLabel,
   readScreenText,
   sliceLabels,
@@ -66,27 +72,17 @@ function parseOfferCard(screen) {
   const { nodes, labels, nodeIndexes } = screen;
   const acceptIndex = labels.indexOf(ACCEPT_LABEL);
   if (acceptIndex < 0) return null;
-  const { header, body, hasDistance } = splitCard(screen, acceptIndex);
-  const acceptNodeIndex = nodeIndexes[acceptIndex];
-  if (!hasDistance && findAncestorWith(nodes, acceptNodeIndex, "isClickable") < 0) return null;
+  const { header, body, distanceLabel } = splitCard(screen, acceptIndex);
+  const isClickable = findAncestorWith(nodes, nodeIndexes[acceptIndex], "isClickable") >= 0;
+  if (!distanceLabel && !isClickable) return null;
 
   const fee = parseFee(header);
   const cardLabels = [...header.labels, ...body.labels];
-  const orderCount = findNumber(cardLabels, ORDER_COUNT_PATTERN) ?? countShares(body, fee);
+  const orderCount = findNumber(cardLabels, ORDER_COUNT_PATTERN) ?? 1;
   const stores = listStores(cardLabels).slice(0, orderCount);
-  const countdownIndex = acceptIndex + 1;
-  const countdownSeconds = findNumber([labels[countdownIndex] ?? ""], COUNTDOWN_PATTERN);
-  // The accept button's description usually holds the countdown, so it cannot be compared.
-  const countdownNodeIndex = countdownSeconds === null ? -1 : nodeIndexes[countdownIndex];
-  const rejectNodeIndex = nodeIndexes[findLabel(screen, REJECT_LABELS)] ?? -1;
-  const buttonNodeIndexes = [acceptNodeIndex, rejectNodeIndex].filter(
-    (nodeIndex) => nodeIndex >= 0 && nodeIndex !== countdownNodeIndex
-  );
-  const expectedNodeIndexes = [...header.nodeIndexes, ...body.nodeIndexes, ...buttonNodeIndexes];
-  const isComplete = fee !== null && hasDistance && stores.length > 0;
-  const createTarget = (nodeIndex) =>
-    isComplete ? createClickTarget(nodes, nodeIndex, expectedNodeIndexes) : null;
-  const distanceLabel = cardLabels.find((label) => DISTANCE_PATTERN.test(label));
+  // Only a single order has its store in the header, so a bundle without its count is incomplete.
+  const hasStore = orderCount > 1 ? stores.length > 0 : listStores(header.labels).length > 0;
+  const isComplete = fee !== null && distanceLabel !== null && hasStore;
   return {
     kind: "offer",
     fee,
@@ -98,8 +94,22 @@ function parseOfferCard(screen) {
       deliveryAddress: null
     })),
     offerKey: createHashKey(fee, orderCount, distanceLabel, ...stores.map((store) => store.name)),
-    countdownSeconds,
-    pressTargets: { accept: createTarget(acceptNodeIndex), reject: createTarget(rejectNodeIndex) }
+    countdownSeconds: findNumber(labels.slice(acceptIndex + 1, acceptIndex + 2), COUNTDOWN_PATTERN),
+    pressTargets: isComplete ? createOfferTargets(screen, acceptIndex, [header, body]) : null
+  };
+}
+
+function createOfferTargets(screen, acceptIndex, cardParts) {
+  const { nodes, nodeIndexes } = screen;
+  const acceptNodeIndex = nodeIndexes[acceptIndex];
+  const rejectNodeIndex = nodeIndexes[findLabel(screen, REJECT_LABELS)];
+  const expectedNodeIndexes = cardParts.flatMap((part) => part.nodeIndexes);
+  if (rejectNodeIndex !== undefined) expectedNodeIndexes.push(rejectNodeIndex);
+  // A second line in the accept button's description is the countdown, which keeps changing.
+  if (nodeIndexes[acceptIndex + 1] !== acceptNodeIndex) expectedNodeIndexes.push(acceptNodeIndex);
+  return {
+    accept: createClickTarget(nodes, acceptNodeIndex, expectedNodeIndexes),
+    reject: createClickTarget(nodes, rejectNodeIndex, expectedNodeIndexes)
   };
 }
 
@@ -129,7 +139,7 @@ function splitCard(screen, acceptIndex) {
   return {
     header: sliceLabels(screen, startIndex, bodyIndex),
     body: sliceLabels(screen, bodyIndex, footerIndex),
-    hasDistance
+    distanceLabel: labels[distanceIndex] ?? null
   };
 }
 
@@ -140,12 +150,6 @@ function parseFee({ labels }) {
       parseAmount(label) && !OTHER_AMOUNT_CAPTION_PATTERN.test(labels[index - 1] ?? "")
   );
   return amounts.length === 1 ? parseAmount(amounts[0]) : null;
-}
-
-/** Shares that add up to the total show a bundle even before its order count is drawn. */
-function countShares({ labels }, fee) {
-  const shares = labels.map(parseAmount).filter(Boolean);
-  return shares.reduce((sum, share) => sum + share, 0) === fee ? shares.length : 1;
 }
 
 function listStores(cardLabels) {
@@ -216,15 +220,16 @@ function parseJob(screen) {
     maxCount: 5,
     terminators: ADDRESS_TERMINATORS
   });
-  const orderListIndex = labels.indexOf("주문 내역");
-  const listedStoreName = orderListIndex < 0 ? null : labels[orderListIndex + 1];
-  const storeName = kind === "pickup" ? lines.shift() : listedStoreName;
   return {
     kind,
-    [`${kind}Address`]: parseAddress(lines.join("\n")),
     orderCode: labels[headingIndex + 1],
-    storeKey: createStoreKey(storeName),
-    isAddressExpected: true
+    isAddressExpected: true,
+    ...(kind === "pickup"
+      ? parseStoreLines(lines)
+      : {
+          storeKey: createStoreKey(getLabelAfter(screen, "주문 내역")),
+          deliveryAddress: parseAddress(lines.join("\n"))
+        })
   };
 }
 
