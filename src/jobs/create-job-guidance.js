@@ -52,9 +52,11 @@ export function createJobGuidance(runtime, { tracker, history, stopLocator }) {
     }
   }
 
-  function handleTransferChange(isTransferActive) {
+  /** A phone that is paired during a job takes over its guidance. */
+  function handlePartnerChange() {
     const stop = selectCurrentStop(tracker.getState());
-    if (isTransferActive && stop) transferStop(stop, { shouldOpenGuidance: stop.address !== null });
+    if (!relay.isTransferActive() || !stop) return;
+    transferStop(stop, { shouldOpenGuidance: stop.address !== null });
   }
 
   function offerResume() {
@@ -74,8 +76,8 @@ export function createJobGuidance(runtime, { tracker, history, stopLocator }) {
       subscribeToCurrentStop((state) => !state.awaitedApp && getCurrentStopKey(state), offerResume),
       subscribeToChange(
         relay.store,
-        (state) => state.isTransferActive,
-        withErrorReporting(handleTransferChange)
+        (state) => state.isTransferActive && state.partner?.publicKey,
+        withErrorReporting(handlePartnerChange)
       ),
       guidance.subscribeToLaunches((stop, navApp) =>
         history.recordAddressUse(stop, "navigation", navApp)

@@ -9,7 +9,7 @@ import { formatDay } from "@/jobs/work-day";
 export const JOB_RETENTION_DAYS = 90;
 
 /** Stored jobs of any day: reading them, recording their address uses, and deleting them. */
-export function createJobHistory({ services, persistence }, tracker, jobStorage) {
+export function createJobHistory({ services, persistence, geocoder, relay }, tracker, jobStorage) {
   async function listWorkDays() {
     return (await jobStorage.listWorkDays()).reverse();
   }
@@ -25,10 +25,15 @@ export function createJobHistory({ services, persistence }, tracker, jobStorage)
     );
   }
 
-  /** Resolves to whether storage no longer holds the job. */
-  async function deleteJob({ id, workDay }) {
-    tracker.dispatch({ type: "jobDeleted", jobId: id });
-    await jobStorage.updateDay(workDay, (jobs) => jobs.filter((job) => job.id !== id));
+  /** Resolves to whether storage no longer holds the job, its streets or its queued updates. */
+  async function deleteJob(job) {
+    const addresses = LEGS.flatMap((leg) => [job[leg]?.address, job[leg]?.replacedAddress]);
+    tracker.dispatch({ type: "jobDeleted", jobId: job.id });
+    await Promise.all([
+      jobStorage.updateDay(job.workDay, (jobs) => jobs.filter(({ id }) => id !== job.id)),
+      relay.deleteJobUpdates(job.id),
+      ...addresses.filter(Boolean).map((address) => geocoder.deleteStreet(address))
+    ]);
     return persistence.flushWrites();
   }
 

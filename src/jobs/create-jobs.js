@@ -88,6 +88,7 @@ export function createJobs(runtime) {
 
     /** "Pickup Complete" or "Done". */
     completeStop: ({ jobId, leg }) => dispatchAndGuide({ type: "stopCompleted", jobId, leg }),
+    finishJob: (jobId) => dispatchAndGuide({ type: "jobFinished", jobId }),
     cancelJob: (jobId) => dispatchAndGuide({ type: "jobCancelled", jobId }),
     activateJob: (jobId) => dispatchAndGuide({ type: "jobActivated", jobId }),
     correctAddress: (correction) => dispatchAndGuide({ type: "addressCorrected", ...correction }),

@@ -1,12 +1,11 @@
 import { isSameAddress } from "@/address/address";
-import { isJobOpen } from "@/jobs/job";
 import { selectCurrentStop, selectJob } from "@/jobs/select-stops";
 
-/** Whether the navigation app was last sent to the building of `stop`, for a job still open. */
-function isLastGuidedBuilding(state, stop) {
+/** Whether the navigation app was last sent to the building of `stop`. */
+export function isLastGuidedBuilding(state, stop) {
   const job = selectJob(state, state.lastGuidance?.jobId);
-  const address = job && isJobOpen(job) && job[state.lastGuidance.leg]?.address;
-  return Boolean(address) && isSameAddress(address, stop.address);
+  const address = job?.state !== "cancelled" && job?.[state.lastGuidance.leg]?.address;
+  return Boolean(address && stop?.address) && isSameAddress(address, stop.address);
 }
 
 /** Whether a leg is in progress: the current stop, or its building, has had guidance. */

@@ -35,7 +35,7 @@ test("an unrecognized screen after an acceptance is reported", async () => {
   await phone.perform(() => phone.simulator.baemin.showOffer());
   await phone.perform(phone.simulator.baemin.acceptOffer, 200);
 
-  const nodes = [{ text: "새로운 화면", parentIndex: -1 }];
+  const nodes = [{ text: "새로운 화면", bounds: [0, 0, 300, 100], parentIndex: -1 }];
   await phone.perform(
     () => phone.simulator.showWindow({ packageName: "com.woowahan.bros", nodes }),
     5000

@@ -2,7 +2,7 @@ import {
   createAcceptedJob,
   createDestination,
   createOfferedJob,
-  isJobOpen,
+  hasAddress,
   transitionJob
 } from "@/jobs/job";
 import { addJobs, setOffer } from "@/jobs/reducer/job-state";
@@ -50,10 +50,12 @@ export function rejectOffer(state, app, context) {
 }
 
 /** The card can be drawn again after the delivery app has confirmed the acceptance. */
-function isAlreadyAccepted(state, { offerKey }, { time }) {
-  return state.jobs.some(
-    (job) => isJobOpen(job) && job.offerKey === offerKey && time - job.createdAt < OFFER_TIMEOUT_MS
-  );
+function isAlreadyAccepted(state, { offerKey, orders }, { time }) {
+  const isJobOfOrder = (job, { storeKey, deliveryAddress }) =>
+    job.storeKey === storeKey && deliveryAddress && hasAddress(job, "delivery", deliveryAddress);
+  return state.jobs
+    .filter((job) => time - job.createdAt < OFFER_TIMEOUT_MS)
+    .some((job) => job.offerKey === offerKey || orders.some((order) => isJobOfOrder(job, order)));
 }
 
 /** Each card's own fee, or equal shares of the total when the cards do not add up to it. */

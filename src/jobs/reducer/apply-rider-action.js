@@ -25,6 +25,14 @@ export function applyStopCompleted(state, { jobId, leg }, context) {
     : finishJob(nextState, job, "rider", context);
 }
 
+/** Finishes a job from either leg. */
+export function applyJobFinished(state, { jobId }, context) {
+  const job = selectJob(state, jobId);
+  if (!job || !isJobOpen(job)) return state;
+  const pickedUpJob = transitionJob(job, "to_delivery", context);
+  return finishJob({ ...state, awaitedApp: null }, pickedUpJob, "rider", context);
+}
+
 export function applyFinishUndone(state, _, context) {
   const job = selectJob(state, state.undoableJobId);
   if (!job) return state;

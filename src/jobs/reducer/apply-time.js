@@ -5,12 +5,14 @@ import { canMatchScreens } from "@/jobs/reducer/match-job";
 import { selectJob } from "@/jobs/select-stops";
 
 export const UNDO_TIMEOUT_MS = 2 * 60_000;
+/** After a delivery, a next stop in the same building needs no guidance for this long. */
+const SAME_VISIT_MS = 2 * 60_000;
 /** A job without progress for this long was finished or dropped while nothing was observed. */
 const JOB_TIMEOUT_MS = 4 * 60 * 60_000;
 
 /** Applies everything that happens by time alone. It runs before every event. */
 export function applyTime(state, context) {
-  return [expireOffers, expireUndo, expireOpenJobs, changeWorkDay].reduce(
+  return [expireOffers, expireUndo, expireLastGuidance, expireOpenJobs, changeWorkDay].reduce(
     (nextState, applyStep) => applyStep(nextState, context),
     state
   );
@@ -26,6 +28,14 @@ function expireUndo(state, { time }) {
   if (!state.undoableJobId) return state;
   const job = selectJob(state, state.undoableJobId);
   return job && time - job.updatedAt < UNDO_TIMEOUT_MS ? state : { ...state, undoableJobId: null };
+}
+
+function expireLastGuidance(state, { time }) {
+  const job = selectJob(state, state.lastGuidance?.jobId);
+  if (!job || isJobOpen(job)) return state;
+  const isRiderAtBuilding =
+    state.lastGuidance.leg === "delivery" && time - job.updatedAt < SAME_VISIT_MS;
+  return isRiderAtBuilding ? state : { ...state, lastGuidance: null };
 }
 
 function expireOpenJobs(state, context) {

@@ -77,22 +77,11 @@ export function completePickup(state, jobId, context) {
   );
 }
 
-/** Moves a job to "done". The rider needs no guidance to another delivery in that building. */
 export function finishJob(state, job, endReason, context) {
   const finishedJob = transitionJob(job, "done", context, { endReason });
   if (finishedJob === job) return state;
-  const sameBuildingJob = state.jobs.find(
-    (otherJob) =>
-      otherJob.id !== job.id &&
-      otherJob.state === "to_delivery" &&
-      job.delivery?.isGuided &&
-      hasAddress(otherJob, "delivery", job.delivery.address)
-  );
-  return advanceRoute({
-    ...replaceJob(state, finishedJob),
-    undoableJobId: endReason === "app" ? null : job.id,
-    ...(sameBuildingJob && { lastGuidance: { jobId: sameBuildingJob.id, leg: "delivery" } })
-  });
+  const undoableJobId = endReason === "app" ? null : job.id;
+  return advanceRoute({ ...replaceJob(state, finishedJob), undoableJobId });
 }
 
 export function cancelJob(state, job, endReason, context) {

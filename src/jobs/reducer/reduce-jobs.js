@@ -13,6 +13,7 @@ import {
   applyJobActivated,
   applyJobCancelled,
   applyJobDeleted,
+  applyJobFinished,
   applyRouteOrdered,
   applyRouteStarted,
   applyRouteStopped,
@@ -21,13 +22,15 @@ import {
 import { applyScannedAddress } from "@/jobs/reducer/apply-scanned-address";
 import { applyScreen } from "@/jobs/reducer/apply-screen";
 import { applyTime } from "@/jobs/reducer/apply-time";
-import { selectJob } from "@/jobs/select-stops";
+import { isLastGuidedBuilding } from "@/jobs/select-guidance";
+import { selectCurrentStop, selectJob } from "@/jobs/select-stops";
 
 const HANDLERS_BY_TYPE = {
   screenCaptured: applyScreen,
   addressScanned: applyScannedAddress,
 
   stopCompleted: applyStopCompleted,
+  jobFinished: applyJobFinished,
   finishUndone: applyFinishUndone,
   jobCancelled: applyJobCancelled,
   jobDeleted: applyJobDeleted,
@@ -54,7 +57,14 @@ const HANDLERS_BY_TYPE = {
  */
 export function reduceJobs(state, event, context) {
   const nextState = HANDLERS_BY_TYPE[event.type](applyTime(state, context), event, context);
-  return clearResolvedAddressError(nextState);
+  return clearResolvedAddressError(shareLastGuidance(nextState));
+}
+
+/** Guidance to a building also serves the next stop in it. */
+function shareLastGuidance(state) {
+  const stop = selectCurrentStop(state);
+  if (!isLastGuidedBuilding(state, stop) || state.lastGuidance.jobId === stop.jobId) return state;
+  return { ...state, lastGuidance: { jobId: stop.jobId, leg: stop.leg } };
 }
 
 function clearResolvedAddressError(state) {
