@@ -27,9 +27,11 @@ import { AddressUses } from "@/screens/job/address-uses";
 export function JobScreen() {
   const { t } = useTranslation();
   const { jobs } = useRuntime();
-  const { id, workDay } = useLocalSearchParams();
+  // A deep link can repeat a parameter, which then is a new array on every render.
+  const params = useLocalSearchParams();
+  const id = String(params.id);
+  const workDay = String(params.workDay);
   const loadJob = useCallback(async () => {
-    // A deep link can carry any `workDay`.
     const isStoredDay = (await jobs.listWorkDays()).includes(workDay);
     const dayJobs = isStoredDay ? await jobs.loadWorkDay(workDay) : [];
     return dayJobs.find((job) => job.id === id) ?? null;
