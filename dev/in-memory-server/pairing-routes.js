@@ -22,7 +22,10 @@ function assertNotLocked(account, now) {
   const remainingMs = account.lastFailedAt + LOCK_DURATION_MS - now;
   if (remainingMs <= 0) account.failedAttemptCount = 0;
   if (account.failedAttemptCount < MAX_ATTEMPT_COUNT) return;
-  throw new HttpError(429, "pairing_locked", { retryAfterSeconds: Math.ceil(remainingMs / 1000) });
+  throw new HttpError(429, "pairing_locked", {
+    remainingAttemptCount: 0,
+    retryAfterSeconds: Math.ceil(remainingMs / 1000)
+  });
 }
 
 /** Returns the details of the error body. */

@@ -35,8 +35,8 @@ export function createAccount(runtime) {
 
   async function load() {
     const storedAccount = await persistence.readValue(STORAGE_KEY, storedAccountSchema);
-    await credentials.load();
     if (!storedAccount) return;
+    await credentials.load();
     const isSignedIn = getToken() !== null;
     store.setState({ ...storedAccount, isSignedIn, isSessionExpired: !isSignedIn });
     await entitlement.load();

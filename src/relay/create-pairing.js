@@ -98,10 +98,8 @@ export function createPairing(runtime, { store }) {
       await setPartner(result.data.partner);
       return { failure: null };
     }
-    const { code: errorCode, remainingAttemptCount, retryAfterSeconds } = result.data ?? {};
-    if (errorCode !== "pairing_locked" && remainingAttemptCount !== 0) {
-      return describeFailure(result);
-    }
+    const { remainingAttemptCount, retryAfterSeconds } = result.data ?? {};
+    if (remainingAttemptCount !== 0) return describeFailure(result);
     store.setState({ lockedUntil: services.clock.getTime() + retryAfterSeconds * 1000 });
     return { failure: "locked" };
   }

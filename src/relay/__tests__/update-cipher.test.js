@@ -1,6 +1,6 @@
 import { getRandomValues, randomUUID } from "node:crypto";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createDeviceIdentity } from "@/account/device-identity";
 import { parseAddress } from "@/address/parse-address";
