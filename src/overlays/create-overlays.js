@@ -64,10 +64,9 @@ export function createOverlays(runtime) {
     if (isStopped || deviceStatus.store.getState().isAppActive) panel.closePanel();
   }
 
-  /** Listing apps is slow, and only app stickers need it. */
   function refreshAppStickers() {
     const { stickers } = stickerStore.store.getState();
-    if (stickers.some(({ kind }) => kind === "app")) installedApps.refreshApps();
+    installedApps.refreshIfChanged(stickers.flatMap(({ packageName }) => packageName ?? []));
   }
 
   function start() {

@@ -48,8 +48,10 @@ export function findNoticeY(height, obstacles, area) {
 
 /** The sum of the covered fraction of each obstacle. */
 function calculateCoverage(y, height, obstacles) {
-  return obstacles.reduce((coverage, { top, bottom }) => {
-    const coveredHeight = Math.min(bottom, y + height) - Math.max(top, y);
-    return coverage + Math.max(0, coveredHeight) / (bottom - top);
-  }, 0);
+  let coverage = 0;
+  for (const { top, bottom } of obstacles) {
+    if (bottom <= y || top >= y + height) continue;
+    coverage += (Math.min(bottom, y + height) - Math.max(top, y)) / (bottom - top);
+  }
+  return coverage;
 }

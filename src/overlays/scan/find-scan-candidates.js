@@ -13,10 +13,14 @@ const BLOCK_SEPARATOR = "\n;;\n";
  */
 export function findScanCandidates(nodes, density) {
   const { screenText, segments } = joinNodeTexts(nodes, density);
-  const candidates = findAddresses(screenText).map((match) => ({
-    address: match.address,
-    rectangle: locateMatch(match, segments)
-  }));
+  let firstIndex = 0;
+  const candidates = findAddresses(screenText).map((match) => {
+    while (segments[firstIndex].endIndex <= match.startIndex) firstIndex += 1;
+    let endIndex = firstIndex + 1;
+    while (segments[endIndex]?.startIndex < match.endIndex) endIndex += 1;
+    const rectangle = locateMatch(match, segments.slice(firstIndex, endIndex));
+    return { address: match.address, rectangle };
+  });
   return removeDuplicates(candidates).sort(
     (first, second) => first.rectangle.top - second.rectangle.top
   );
@@ -53,11 +57,7 @@ function isContinuation(previous, next) {
 }
 
 function locateMatch(match, segments) {
-  const rectangles = segments
-    .filter(
-      ({ startIndex, endIndex }) => startIndex < match.endIndex && endIndex > match.startIndex
-    )
-    .map((segment) => locateLines(match, segment));
+  const rectangles = segments.map((segment) => locateLines(match, segment));
   return {
     left: Math.min(...rectangles.map(({ left }) => left)),
     top: Math.min(...rectangles.map(({ top }) => top)),

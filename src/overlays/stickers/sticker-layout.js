@@ -1,4 +1,5 @@
 import {
+  clamp,
   convertFractionToY,
   convertYToFraction,
   getSafeArea,
@@ -59,11 +60,11 @@ function countSlots(height) {
 
 function getDefaultPosition(index, stickerCount, area) {
   const availableHeight = area.height - RESERVED_BOTTOM_HEIGHT;
-  const slotCount = Math.min(stickerCount, countSlots(availableHeight));
-  const spareHeight = availableHeight - slotCount * STICKER_PITCH + STICKER_GAP;
+  const slotCount = clamp(countSlots(availableHeight), Math.ceil(stickerCount / 2), stickerCount);
+  const spareHeight = Math.max(0, availableHeight - slotCount * STICKER_PITCH + STICKER_GAP);
   const firstY = area.top + Math.min(area.height * DEFAULT_TOP_FRACTION, spareHeight);
   return {
-    edge: Math.floor(index / slotCount) % 2 === 0 ? "right" : "left",
+    edge: index < slotCount ? "right" : "left",
     y: firstY + (index % slotCount) * STICKER_PITCH
   };
 }
