@@ -13,9 +13,9 @@ const COMMON_ROAD_ENDINGS = `골목길 막다른길 오르막길 내리막길 [�
 /** Rice bowls, noodles and side dishes. 우동 is also a dong in Busan. */
 const DISH_ENDINGS = `[우규텐츠쯔슈크키]동 까스동 사케동 [연장]어동 뱃살동 에비동 아게동 부타동
   야[코꼬]동 카이센동 나기동 마구로동 사리 다리 베리 커리 요리`;
-const COMMON_LOT_NOUNS = `[자수이공활운행작변연출냉해아]동 .*거리 처리 관리 메모리 칼로리 배터리`;
+const COMMON_LOT_NOUNS = `[자수이공활운행작변출냉해아]동 .*거리 처리 관리 메모리 칼로리 배터리`;
 /** The buildings of a complex. */
-const BUILDING_NAMES = `[가나다라마바사]동 (?:에이|비|씨|디|관리|별관|본관|신관|사무|기숙사)동
+const BUILDING_NAMES = `[가나다라바]동 (?:에이|비|씨|디|관리|별관|본관|신관|사무|기숙사)동
   .*(?:상가|아파트)\\d*동`;
 
 /** The conditional verb ending 면, noodle dishes and sides of a building. */

@@ -42,17 +42,17 @@ export function isTownshipName(text) {
  * Splits region names off the start of a word that was typed without spaces:
  * "서울강남구테헤란로" gives ["서울", "강남구", "테헤란로"], and "세종대로" stays whole.
  */
-export function splitRegionNames(text) {
+export function splitRegionNames(text, followsRegionName = false) {
   if (text.length < 4 || isRegionName(text)) return [text];
   for (let length = Math.min(MAX_REGION_NAME_LENGTH, text.length - 2); length >= 2; length -= 1) {
     const name = text.slice(0, length);
     if (!isRegionName(name)) continue;
-    const parts = splitRegionNames(text.slice(length));
+    const parts = splitRegionNames(text.slice(length), true);
     if (isDistrictName(parts[0])) return [name, ...parts];
     const isFullName = length > 2 || isDistrictName(name);
-    if (isFullName && STREET_START_PATTERN.test(parts[0])) {
-      return [name, ...splitTownshipName(parts[0])];
-    }
+    const isStreetStart =
+      STREET_START_PATTERN.test(parts[0]) || (followsRegionName && parts[0].length > 2);
+    if (isFullName && isStreetStart) return [name, ...splitTownshipName(parts[0])];
   }
   return [text];
 }
