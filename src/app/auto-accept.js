@@ -1,0 +1,1 @@
+export { AutoAcceptScreen as default } from "@/screens/auto-accept/auto-accept-screen";

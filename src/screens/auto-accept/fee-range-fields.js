@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { FieldError, TextField } from "@/components/text-field";
+import { spacing } from "@/design/tokens";
+import { useTextFieldProps } from "@/forms/form-text-field";
+
+/** @param {{ rangeName: "single" | "bundle" }} props */
+export function FeeRangeFields({ control, trigger, app, rangeName }) {
+  const { t } = useTranslation();
+  const name = `${app}.${rangeName}`;
+  const title = t(`autoAccept:range.${rangeName}`);
+  const minProps = useTextFieldProps({ control, name: `${name}.min`, isAmount: true });
+  const maxProps = useTextFieldProps({ control, name: `${name}.max`, isAmount: true });
+  const isReversed = maxProps.error === t("autoAccept:range.minAboveMax");
+
+  // The error of a reversed range belongs to the maximum, and the minimum can resolve it too.
+  function changeMin(text) {
+    minProps.onChangeText(text);
+    if (isReversed) trigger(`${name}.max`);
+  }
+
+  const renderField = ({ error, ...fieldProps }, label) => (
+    <TextField
+      {...fieldProps}
+      label={label}
+      isLabelHidden
+      isInvalid={Boolean(error) || isReversed}
+      suffix={t("autoAccept:range.unit")}
+      inputMode="numeric"
+      selectTextOnFocus
+      style={styles.field}
+    />
+  );
+
+  return (
+    <View style={styles.range}>
+      <AppText variant="label">{title}</AppText>
+      <View style={styles.fields}>
+        {renderField(
+          { ...minProps, onChangeText: changeMin },
+          t("autoAccept:range.min", { title })
+        )}
+        <AppText aria-hidden color="textSecondary">
+          ~
+        </AppText>
+        {renderField(maxProps, t("autoAccept:range.max", { title }))}
+      </View>
+      <FieldError message={minProps.error ?? maxProps.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  range: { gap: spacing.xs },
+  fields: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  field: { flex: 1 }
+});

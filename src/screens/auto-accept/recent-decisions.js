@@ -1,0 +1,65 @@
+import Check from "lucide-react-native/icons/check";
+import Hand from "lucide-react-native/icons/hand";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { AppText } from "@/components/app-text";
+import { Card } from "@/components/card";
+import { ListCard } from "@/components/list-card";
+import { ListRow } from "@/components/list-row";
+import { Section } from "@/components/section";
+import { useFormatters } from "@/i18n/use-formatters";
+import { useRuntime } from "@/runtime/runtime-context";
+
+const RESULT_APPEARANCES = {
+  accepted: { icon: Check, tone: "success" },
+  rejected: { icon: X, tone: "danger" },
+  ignored: { icon: Hand, tone: "neutral" }
+};
+const FAILURE_APPEARANCE = { icon: TriangleAlert, tone: "warning" };
+
+export function RecentDecisions() {
+  const { t } = useTranslation();
+  const decisions = useStore(useRuntime().autoAccept.decisionStore, (state) => state.decisions);
+  return (
+    <Section title={t("autoAccept:decisions.title")}>
+      {decisions.length === 0 ? (
+        <Card>
+          <AppText color="textMuted" align="center">
+            {t("autoAccept:decisions.empty")}
+          </AppText>
+        </Card>
+      ) : (
+        <ListCard>
+          {decisions.map((decision) => (
+            <DecisionRow key={`${decision.time} ${decision.app}`} decision={decision} />
+          ))}
+        </ListCard>
+      )}
+    </Section>
+  );
+}
+
+function DecisionRow({ decision: { time, app, fee, isBundle, result, feePosition } }) {
+  const { t } = useTranslation();
+  const { formatDate, formatTime, formatWon } = useFormatters();
+  const appearance = RESULT_APPEARANCES[result];
+  const reason = appearance && t(`autoAccept:decisions.feePositions.${feePosition}`);
+  const details = [
+    `${formatDate(time)} ${formatTime(time)}`,
+    t(`common:deliveryAppShort.${app}`),
+    isBundle && t("history:bundle")
+  ];
+  return (
+    <ListRow
+      {...(appearance ?? FAILURE_APPEARANCE)}
+      title={[t(`autoAccept:decisions.results.${result}`), reason].filter(Boolean).join(" · ")}
+      subtitle={details.filter(Boolean).join(" · ")}
+      value={fee === null ? null : formatWon(fee)}
+      valueColor="text"
+      valueVariant="label"
+    />
+  );
+}
