@@ -13,7 +13,7 @@ import {
   replaceJob,
   updateJobs
 } from "@/jobs/reducer/job-state";
-import { selectCurrentStop, selectJob } from "@/jobs/select-stops";
+import { buildStopId, selectCurrentStop, selectJob } from "@/jobs/select-stops";
 
 /** A second tap, or a tap after the delivery app moved on, names a finished leg and is ignored. */
 export function applyStopCompleted(state, { jobId, leg }, context) {
@@ -41,6 +41,7 @@ export function applyFinishUndone(state, _, context) {
   return {
     ...replaceJob(state, reopenedJob),
     activeJobId: job.id,
+    route: moveToFront(state.route, reopenedJob),
     undoableJobId: null,
     awaitedApp: null
   };
@@ -61,7 +62,7 @@ export function applyJobActivated(state, { jobId }) {
   return {
     ...replaceJob(state, clearGuided(job)),
     activeJobId: jobId,
-    route: { ...state.route, isStarted: false },
+    route: { ...moveToFront(state.route, job), isStarted: false },
     awaitedApp: null,
     lastGuidance: null
   };
@@ -99,6 +100,13 @@ export function applyRouteStarted(state, { stopIds }) {
 
 export function applyRouteStopped(state) {
   return { ...state, route: { ...state.route, isStarted: false } };
+}
+
+/** Makes the current stop of `job` the first of the rider's order, if there is an order. */
+function moveToFront(route, job) {
+  if (route.stopIds.length === 0) return route;
+  const stopId = buildStopId(job.id, getCurrentLeg(job));
+  return { ...route, stopIds: [stopId, ...route.stopIds.filter((id) => id !== stopId)] };
 }
 
 function clearGuided(job) {
