@@ -7,6 +7,7 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
 import { createHttpClient } from "@/api/create-http-client";
 import { appState } from "@/services/app-state";
 import { createBilling } from "@/services/create-billing";
+import { createMap } from "@/services/create-map";
 import { createSignIn } from "@/services/create-sign-in";
 import { datePicker } from "@/services/date-picker";
 import { files } from "@/services/files";
@@ -51,7 +52,7 @@ export function createServices(appConfig = Constants.expoConfig) {
     billing: createBilling({ http, applicationId }),
     files,
     datePicker,
-    map: { TileMap: null },
+    map: createMap(appConfig.extra),
     reportError
   };
 }

@@ -46,6 +46,7 @@ export const nativeDatePicker = { open: jest.fn() };
 Object.assign(NativeModules, {
   RNCDatePicker: nativeDatePicker,
   RNCTimePicker: {},
+  RNMapsAirModule: {},
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {}
 });

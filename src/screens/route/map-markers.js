@@ -1,0 +1,57 @@
+import { StyleSheet, View } from "react-native";
+
+import { LegMarker } from "@/components/leg-marker";
+import { colors, radii, sizes } from "@/design/tokens";
+
+const PIN_SIZE = 34;
+const PIN_BORDER_WIDTH = 3;
+
+/** A white border marks the leg in progress, or the pickup that a tap skipped. */
+export function StopPin({ leg, number, isHighlighted }) {
+  const borderStyle = {
+    borderColor: isHighlighted ? colors.white : colors.background,
+    borderRadius: leg === "pickup" ? PIN_SIZE * 0.3 + PIN_BORDER_WIDTH : radii.pill
+  };
+  return (
+    <View style={[styles.pin, borderStyle]}>
+      <LegMarker leg={leg} number={number} size={PIN_SIZE} isHollow={number === null} />
+    </View>
+  );
+}
+
+export function FinishedPin({ leg }) {
+  return (
+    <View style={styles.finished}>
+      <LegMarker leg={leg} size={16} />
+    </View>
+  );
+}
+
+export function RiderDot() {
+  return (
+    <View style={styles.halo}>
+      <View style={styles.rider} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: { borderWidth: PIN_BORDER_WIDTH, backgroundColor: colors.background },
+  finished: { opacity: 0.4 },
+  halo: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: sizes.touchTarget - 6,
+    height: sizes.touchTarget - 6,
+    borderRadius: radii.pill,
+    backgroundColor: `${colors.primary}40`
+  },
+  rider: {
+    width: 20,
+    height: 20,
+    borderWidth: 3,
+    borderColor: colors.white,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary
+  }
+});

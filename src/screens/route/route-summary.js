@@ -1,0 +1,78 @@
+import CircleStop from "lucide-react-native/icons/circle-stop";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Icon } from "@/components/icon";
+import { IconButton } from "@/components/icon-button";
+import { colors, sizes, spacing } from "@/design/tokens";
+import { useFormatters } from "@/i18n/use-formatters";
+import { useRuntime } from "@/runtime/runtime-context";
+
+export function RouteSummary({ route }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const { jobs } = useRuntime();
+  const { planner, stops, totalMeters, isTapping } = route;
+  const { messageKey, color = "textMuted", icon } = getStatus(route);
+  const totals = [t("common:stopCount", { count: stops.length })];
+  if (totalMeters > 0) {
+    totals.push(t("route:summary.straightDistance", { distance: formatDistance(totalMeters) }));
+  }
+
+  return (
+    <View style={styles.summary}>
+      <View accessible aria-live="polite" style={styles.texts}>
+        <AppText role="heading" variant="section">
+          {isTapping
+            ? t("route:summary.tapping", { number: route.nextNumber })
+            : totals.join(" · ")}
+        </AppText>
+        <View style={styles.status}>
+          {icon && <Icon icon={icon} size={15} color={colors[color]} />}
+          <AppText variant={icon ? "captionStrong" : "caption"} color={color} style={styles.texts}>
+            {t(messageKey)}
+          </AppText>
+        </View>
+      </View>
+      {route.undoState && (
+        <IconButton icon={Undo2} label={t("route:action.undo")} onPress={planner.undoChange} />
+      )}
+      {isTapping && (
+        <IconButton icon={X} label={t("common:action.cancel")} onPress={planner.discardTaps} />
+      )}
+      {route.isStarted && !isTapping && (
+        <IconButton icon={CircleStop} label={t("route:action.stop")} onPress={jobs.stopRoute} />
+      )}
+    </View>
+  );
+}
+
+function getStatus(route) {
+  if (route.requiredPickupId) {
+    return { messageKey: "route:summary.pickupFirst", color: "warning", icon: TriangleAlert };
+  }
+  if (route.isTapping) return { messageKey: "route:summary.tappingHint", color: "accent" };
+  if (route.isStarted) return { messageKey: "route:summary.running", color: "success" };
+  if (route.isSorted && route.position) return { messageKey: "route:summary.sorted" };
+  if (route.isSorted) return { messageKey: "route:summary.sortedFromFirstStop" };
+  if (route.undoState) return { messageKey: "route:summary.changed" };
+  if (!route.canReorder) return { messageKey: "route:summary.oneStop" };
+  if (!route.position) return { messageKey: "route:summary.noPosition" };
+  return { messageKey: "route:summary.tapHint" };
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginBottom: spacing.xxs
+  },
+  texts: { flex: 1, gap: 2 },
+  status: { flexDirection: "row", alignItems: "center", gap: spacing.xxs }
+});
