@@ -1,3 +1,5 @@
+import { shallow } from "zustand/shallow";
+
 import { INITIAL_PROCESS_STATE } from "../simulator/initial-state";
 
 const PHONE_NUMBER_KEY = "gotjang-simulator:phone-number";
@@ -21,6 +23,11 @@ function getStorageKey() {
   return `gotjang-simulator:phone-${getPhoneNumber()}`;
 }
 
+function selectSavedState(state) {
+  const entries = Object.entries(state).filter(([key]) => !UNSAVED_STATE_KEYS.includes(key));
+  return Object.fromEntries(entries);
+}
+
 /** Returns `{ state, clockOffsetMs }`, or null on the first start. */
 export function readSavedPhone() {
   return JSON.parse(localStorage.getItem(getStorageKey()));
@@ -35,14 +42,14 @@ export function savePhoneOnChange(simulator, clock) {
   function savePhone() {
     isSaveScheduled = false;
     if (isDeleted) return;
-    const state = { ...simulator.getState() };
-    UNSAVED_STATE_KEYS.forEach((key) => delete state[key]);
+    const state = selectSavedState(simulator.getState());
     localStorage.setItem(storageKey, JSON.stringify({ state, clockOffsetMs: clock.getOffset() }));
   }
 
-  simulator.store.subscribe(() => {
-    if (!isSaveScheduled) queueMicrotask(savePhone);
+  simulator.store.subscribe((state, previous) => {
+    if (isSaveScheduled || shallow(selectSavedState(state), selectSavedState(previous))) return;
     isSaveScheduled = true;
+    queueMicrotask(savePhone);
   });
   window.addEventListener("pagehide", savePhone);
 

@@ -14,7 +14,7 @@ async function startDev() {
   const { result } = concurrently(
     [
       { name: "server", command: "go -C server run ./dev", env: { DATABASE_URL, LISTEN_ADDRESS } },
-      { name: "app", command: "expo start dev --web", env: { EXPO_PUBLIC_SERVER_URL: SERVER_URL } }
+      { name: "app", command: "expo start dev", env: { EXPO_PUBLIC_SERVER_URL: SERVER_URL } }
     ],
     { killOthersOn: ["failure", "success"], prefixColors: ["cyan", "magenta"] }
   );

@@ -8,7 +8,7 @@ export const ONBOARDED_SETTINGS = {
 };
 
 /** Returns `data` in the format that `persistence` stores. */
-export function encodeStoredValue(data) {
+function encodeStoredValue(data) {
   return JSON.stringify({ version: 1, data });
 }
 

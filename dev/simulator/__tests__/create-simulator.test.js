@@ -97,6 +97,14 @@ test("an unanswered offer expires without a job", async () => {
   expect(simulator.baemin.getState()).toMatchObject({ offer: null, jobs: [] });
 });
 
+test("an accepted offer becomes a job when the next offer follows at once", async () => {
+  const { simulator } = await startSimulator();
+  const orders = simulator.baemin.showOffer();
+  simulator.baemin.acceptOffer();
+  simulator.baemin.showOffer();
+  expect(simulator.baemin.getState().jobs).toMatchObject(orders);
+});
+
 test("a killed process receives no delay and no event", async () => {
   const { simulator, clock, device, screenListener } = await startSimulator();
   const delayListener = jest.fn();
@@ -118,4 +126,11 @@ test("a background launch without the overlay permission fails silently", async 
 test("a request fails while the phone is offline", async () => {
   const { http } = await startSimulator({ isOnline: false });
   await expect(http.get("/healthz")).rejects.toMatchObject({ code: "ERR_NETWORK" });
+});
+
+test("a tap on the label inside the start button starts guidance", async () => {
+  const { simulator, linking } = await startSimulator();
+  await linking.openUrl("kakaomap://route?ep=37.5,127.1&by=car");
+  simulator.tapText("안내시작");
+  expect(Object.values(simulator.getState().routes)).toMatchObject([{ phase: "guiding" }]);
 });

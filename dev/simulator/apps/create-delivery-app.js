@@ -39,8 +39,9 @@ export function createDeliveryApp(app, { store, clock, openApp, postNotification
     const previous = getState();
     const state = reduceDeliveryApp(previous, action);
     store.setState(({ deliveryApps }) => ({ deliveryApps: { ...deliveryApps, [app]: state } }));
-    if (state.offer?.orders !== previous.offer?.orders) runOfferTimer();
-    else if (state.offer?.outcome !== previous.offer?.outcome) runOfferTimer();
+    if (["orders", "outcome"].some((key) => state.offer?.[key] !== previous.offer?.[key])) {
+      runOfferTimer();
+    }
     if (state.page === "income" && previous.page !== "income") loadIncome();
   }
 
@@ -89,6 +90,8 @@ export function createDeliveryApp(app, { store, clock, openApp, postNotification
     ...orderOptions
   } = {}) {
     const offer = createOffer(createOrders(orderOptions), { isBanner, isFeeReadable, secondsLeft });
+    // An offer that was just accepted still becomes a job.
+    if (getState().offer?.outcome) dispatch({ type: "closeOffer" });
     update({ offer, page: "main" });
     if (isInBackground) postNotification(app, formatOfferNotification(app, offer));
     else openApp(app);
