@@ -10,7 +10,13 @@ import (
 	"github.com/caarlos0/env/v11"
 )
 
-const minSecretLength = 32
+const (
+	minSecretLength = 32
+
+	minBcryptCost = 10
+	// Each step doubles the time of a hash, which must fit in a request.
+	maxBcryptCost = 14
+)
 
 // Database is the configuration of the commands that only use the database.
 type Database struct {
@@ -25,6 +31,7 @@ type Server struct {
 	GoogleClientID     string     `env:"GOOGLE_CLIENT_ID,notEmpty"`
 	TrustedProxies     []string   `env:"TRUSTED_PROXIES"`
 	RateLimitPerSecond int        `env:"RATE_LIMIT_PER_SECOND" envDefault:"100"`
+	BcryptCost         int        `env:"BCRYPT_COST" envDefault:"10"`
 	LogLevel           slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 }
 
@@ -54,6 +61,10 @@ func (s Server) validate() error {
 	if s.RateLimitPerSecond < 1 {
 		errs = append(errs, fmt.Errorf("RATE_LIMIT_PER_SECOND is %d, expected at least 1",
 			s.RateLimitPerSecond))
+	}
+	if s.BcryptCost < minBcryptCost || s.BcryptCost > maxBcryptCost {
+		errs = append(errs, fmt.Errorf("BCRYPT_COST is %d, expected %d to %d",
+			s.BcryptCost, minBcryptCost, maxBcryptCost))
 	}
 	return errors.Join(errs...)
 }

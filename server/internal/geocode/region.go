@@ -86,6 +86,7 @@ func matchesProvince(name, province string) bool {
 // matchesDistrict compares name, which has no spaces, with a district such as 강남구 or 성남시 분당구.
 func matchesDistrict(name, district string) bool {
 	city, ward, hasWard := strings.Cut(district, " ")
+	city, ward = normalizeName(city), normalizeName(ward)
 	if !hasWard {
 		// The files can predate a city's division into wards, as with 부천시 원미구.
 		isWardOfCity := strings.HasSuffix(city, "시") && strings.HasPrefix(name, city)

@@ -42,7 +42,7 @@ func (s *Store) CreateCode(ctx context.Context, session account.Session) (api.Pa
 // saveCode fails with a unique violation if another device holds code.
 func (s *Store) saveCode(ctx context.Context, session account.Session, code string) (time.Time, error) {
 	var expiresAt time.Time
-	bcryptHash, err := bcrypt.GenerateFromPassword([]byte(code), bcrypt.DefaultCost)
+	bcryptHash, err := bcrypt.GenerateFromPassword([]byte(code), s.bcryptCost)
 	if err != nil {
 		return expiresAt, err
 	}

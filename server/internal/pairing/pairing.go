@@ -15,13 +15,14 @@ import (
 
 // Store reads and writes pairings and pairing codes.
 type Store struct {
-	pool      *pgxpool.Pool
-	lookupKey []byte
+	pool       *pgxpool.Pool
+	lookupKey  []byte
+	bcryptCost int
 }
 
 // NewStore returns a Store that indexes codes by their HMAC under lookupKey.
-func NewStore(pool *pgxpool.Pool, lookupKey []byte) *Store {
-	return &Store{pool: pool, lookupKey: lookupKey}
+func NewStore(pool *pgxpool.Pool, lookupKey []byte, bcryptCost int) *Store {
+	return &Store{pool: pool, lookupKey: lookupKey, bcryptCost: bcryptCost}
 }
 
 // GetPartner returns the device's partner, or nil if it is unpaired.

@@ -54,7 +54,7 @@ func Serve(ctx context.Context, listener net.Listener, options Options) error {
 		Logger:   options.Logger,
 		Tokens:   auth.NewTokenSigner(keys.SessionToken),
 		Accounts: account.NewStore(options.Pool),
-		Pairings: pairing.NewStore(options.Pool, keys.PairingCode),
+		Pairings: pairing.NewStore(options.Pool, keys.PairingCode, options.Config.BcryptCost),
 		Relay:    relay.NewStore(options.Pool),
 	})
 	defer hub.Close()
