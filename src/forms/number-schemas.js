@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import { groupDigits } from "@/forms/group-digits";
 
-// Commas count only between groups of three digits, so "12,5" is an error and never 125.
-const NUMBER_PATTERN = /^(?=\.?\d)(?:[1-9]\d{0,2}(?:,\d{3})+|\d*)(?:\.(\d*))?$/;
+// A comma or space counts only between groups of three digits, so "12,5" is an error and never 125.
+const NUMBER_PATTERN = /^(?=\.?\d)(?:[1-9]\d{0,2}(?:(?:, ?| )\d{3})+|\d*)(?:\.(\d*))?$/;
 const WON_UNIT_PATTERN = /^(?:₩|krw)|(?:원|₩|won|krw)$/i;
 const PERCENT_FRACTION_DIGITS = 2;
 
@@ -74,6 +74,6 @@ function parseNumber(text, { min, max, unitPattern, fractionDigits = 0, emptyVal
   if ((match[1] ?? "").length > fractionDigits) {
     return { errorKey: fractionDigits === 0 ? "forms:notInteger" : "forms:tooManyDecimals" };
   }
-  const value = Number(numberText.replace(/,/g, ""));
+  const value = Number(numberText.replace(/[, ]/g, ""));
   return value >= min && value <= max ? { value } : { errorKey: "forms:outOfRange" };
 }

@@ -11,7 +11,7 @@ const REPLACEMENT_CHARACTER = "\ufffd";
 
 const backupSchema = z.object({
   version: z.literal(FORMAT_VERSION),
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
   entries: z.array(z.unknown())
 });
 

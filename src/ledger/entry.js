@@ -18,7 +18,7 @@ export const ENTRY_TYPES = Object.keys(CATEGORIES_BY_TYPE);
 
 export const entryDateSchema = z.iso.date().refine(isYearSupported);
 
-export const entrySchema = z
+const uncompiledEntrySchema = z
   .object({
     id: z.guid(),
     date: entryDateSchema,
@@ -33,7 +33,13 @@ export const entrySchema = z
     /** Decides which version of an entry a restore keeps. */
     updatedAt: z.int()
   })
-  .refine(hasConsistentCategory, { path: ["category"] });
+  .refine(hasConsistentCategory, { path: ["category"] })
+  .refine(({ type, distanceKm }) => (type === "driving") === (distanceKm !== null), {
+    path: ["distanceKm"]
+  });
+
+/** Compiled, because validation is most of the time that reading a year takes. */
+export const entrySchema = z.compile(uncompiledEntrySchema);
 
 function hasConsistentCategory({ type, category, source, sourceApp }) {
   if (source === "import") return type === "income" && category === sourceApp;

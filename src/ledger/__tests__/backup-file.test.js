@@ -19,6 +19,7 @@ it.each([
   ["with a byte-order mark", `\ufeff${text}`],
   ["with CRLF line endings", text.replaceAll("\n", "\r\n")],
   ["with CR line endings", text.replaceAll("\n", "\r")],
+  ["with its time in another zone", text.replace("T00:00:00.000Z", "T09:00:00+09:00")],
   ["minified", JSON.stringify(JSON.parse(text)).replace("\ufffd", "\\ufffd")]
 ])("reads a backup %s", (_, savedText) => {
   expect(parseBackup(savedText)).toEqual({ entries, createdAt });
@@ -47,6 +48,7 @@ it.each([
   ["a category of another type", { category: "baemin" }],
   ["an imported expense", { source: "import", sourceApp: "baemin" }],
   ["a note above the limit", { note: "가".repeat(201) }],
+  ["driving but no distance", { type: "driving", category: "driving", amount: 0 }],
   ["a repeated ID", { id: entries[0].id }]
 ])("names the entry with %s", (_, overrides) => {
   const savedText = formatBackup([entries[0], createExpense(overrides)], createdAt);

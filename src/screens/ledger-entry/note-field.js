@@ -22,6 +22,7 @@ export function NoteField({ control }) {
         placeholder={t("ledger:editor.notePlaceholder")}
       />
       <AppText
+        style={styles.counter}
         variant="caption"
         color={characterCount > MAX_NOTE_LENGTH ? "danger" : "textMuted"}
         align="right"
@@ -32,4 +33,7 @@ export function NoteField({ control }) {
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: spacing.xxs } });
+const styles = StyleSheet.create({
+  field: { gap: spacing.xxs },
+  counter: { paddingRight: spacing.xxs }
+});

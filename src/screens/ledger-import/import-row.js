@@ -10,6 +10,7 @@ import { ListRow } from "@/components/list-row";
 import { colors, spacing } from "@/design/tokens";
 import { joinDetails, useLedgerFormatters } from "@/screens/ledger/use-ledger-formatters";
 
+const NO_BREAK_SPACE = "\u00a0";
 const TONES_BY_STATUS = { new: "success", unchanged: "neutral", replacing: "warning" };
 
 /** `row` is a result of `reviewRows`. An unchanged row cannot be selected. */
@@ -20,7 +21,10 @@ export function ImportRow({ row, isSelected, onChange }) {
   const isSelectable = status !== "unchanged";
   const checkboxIcon = isSelected ? SquareCheck : Square;
   const formatFigures = ({ amount, orderCount }) =>
-    joinDetails(formatWon(amount), orderCount && t("common:orderCount", { count: orderCount }));
+    joinDetails(
+      formatWon(amount),
+      orderCount && t("common:orderCount", { count: orderCount }).replace(" ", NO_BREAK_SPACE)
+    );
   const subtitleLines = [
     formatFigures(row),
     status === "replacing" && t("ledger:import.previous", { figures: formatFigures(previousEntry) })

@@ -31,15 +31,13 @@ export function MonthlyBars({ months, selectedMonth, onSelect }) {
             label={`${formatPeriod(month, "monthName")}, ${formatWon(net)}`}
             aria-selected={isSelected}
             onPress={() => onSelect(month)}
-            style={[styles.column, isSelected && styles.selectedColumn]}
+            style={styles.column}
           >
             <View style={styles.plot}>
               <Bar layout={bars[index]} isLoss={net < 0} isSelected={isSelected} />
               {isSelected && (
-                <View style={[styles.label, { top: bars[index].top - LABEL_OFFSET }]}>
-                  <View style={styles.labelBacking}>
-                    <Pill label={formatCompactAmount(net)} tone={net < 0 ? "danger" : "info"} />
-                  </View>
+                <View style={[styles.label, getLabelPosition(bars, index)]}>
+                  <Pill label={formatCompactAmount(net)} tone={net < 0 ? "danger" : "info"} />
                 </View>
               )}
             </View>
@@ -58,6 +56,15 @@ export function MonthlyBars({ months, selectedMonth, onSelect }) {
   );
 }
 
+/** Above the neighbouring bars too, and inside the chart at either end. */
+function getLabelPosition(bars, index) {
+  const nearbyBars = bars.slice(Math.max(0, index - 1), index + 2);
+  const top = Math.min(...nearbyBars.map((bar) => bar.top)) - LABEL_OFFSET;
+  if (index === 0) return { top, left: -spacing.xs, alignItems: "flex-start" };
+  if (index === bars.length - 1) return { top, right: -spacing.xs, alignItems: "flex-end" };
+  return { top, left: "50%", marginLeft: -LABEL_WIDTH / 2, alignItems: "center" };
+}
+
 function Bar({ layout, isLoss, isSelected }) {
   const lossColor = isSelected ? colors.danger : tones.danger.border;
   return (
@@ -73,22 +80,13 @@ const styles = StyleSheet.create({
   chart: { flexDirection: "row", marginTop: LABEL_OFFSET - spacing.xxs },
   baseline: { position: "absolute", left: 0, right: 0, height: 1, backgroundColor: colors.border },
   column: { flex: 1, gap: spacing.xs },
-  selectedColumn: { zIndex: 1 },
   plot: { height: CHART_HEIGHT },
   bar: {
     position: "absolute",
     left: "12%",
     right: "12%",
     borderRadius: BAR_RADIUS,
-    backgroundColor: colors.surfaceSelected
+    backgroundColor: colors.borderStrong
   },
-  label: {
-    position: "absolute",
-    left: "50%",
-    alignItems: "center",
-    width: LABEL_WIDTH,
-    marginLeft: -LABEL_WIDTH / 2,
-    pointerEvents: "none"
-  },
-  labelBacking: { borderRadius: radii.pill, backgroundColor: colors.surface }
+  label: { position: "absolute", width: LABEL_WIDTH, pointerEvents: "none" }
 });

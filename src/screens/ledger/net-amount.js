@@ -4,13 +4,13 @@ import { AppText } from "@/components/app-text";
 import { useLedgerFormatters } from "@/screens/ledger/use-ledger-formatters";
 
 /** The headline figure of a summary card. */
-export function NetAmount({ label, amount, caption, style }) {
+export function NetAmount({ label, amount, caption, variant = "title", style }) {
   const { formatWon } = useLedgerFormatters();
   return (
     <View accessible style={[styles.texts, style]}>
       <AppText color="textSecondary">{label}</AppText>
       <AppText
-        variant="title"
+        variant={variant}
         color={amount < 0 ? "danger" : "text"}
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -17,7 +17,7 @@ import { NetAmount } from "@/screens/ledger/net-amount";
 import { useLedgerFormatters } from "@/screens/ledger/use-ledger-formatters";
 import { useMonthSummary } from "@/screens/ledger/use-ledger-months";
 
-const MIN_WIDTH_FOR_LARGE_RING = 375;
+const MIN_WIDTH_FOR_LARGE_CARD = 360;
 
 export function SummaryView({ date, entries }) {
   const summary = useMonthSummary(getMonth(date), entries);
@@ -40,20 +40,20 @@ export function SummaryView({ date, entries }) {
 function NetCard({ summary: { net, goalPercent } }) {
   const { t } = useTranslation();
   const { formatWon } = useLedgerFormatters();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const monthlyGoal = useFeatureState("settings", (settings) => settings.monthlyGoal);
   const hasGoal = goalPercent !== null;
+  const isCompact = hasGoal && width / fontScale < MIN_WIDTH_FOR_LARGE_CARD;
   return (
     <Card isHighlighted style={styles.netCard}>
       <NetAmount
         label={t("ledger:summary.net")}
         amount={net}
         caption={hasGoal && t("ledger:summary.goal", { amount: formatWon(monthlyGoal) })}
+        variant={isCompact ? "heading" : "title"}
         style={styles.net}
       />
-      {hasGoal && (
-        <GoalRing percent={goalPercent} size={width >= MIN_WIDTH_FOR_LARGE_RING ? 108 : 68} />
-      )}
+      {hasGoal && <GoalRing percent={goalPercent} size={isCompact ? 76 : 104} />}
     </Card>
   );
 }
@@ -78,7 +78,6 @@ function DailyTargetRow({ summary: { dailyTarget, goalPercent, remainingWorkDays
         title={t("ledger:summary.setGoal")}
         subtitle={t("ledger:summary.setGoalHint")}
         onPress={openGoalSetting}
-        style={styles.targetRow}
       />
     );
   }
@@ -93,13 +92,11 @@ function DailyTargetRow({ summary: { dailyTarget, goalPercent, remainingWorkDays
       valueVariant="section"
       hasChevron={false}
       onPress={openGoalSetting}
-      style={styles.targetRow}
     />
   );
 }
 
 const styles = StyleSheet.create({
   netCard: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  net: { flex: 1 },
-  targetRow: { paddingVertical: spacing.sm }
+  net: { flex: 1 }
 });

@@ -43,9 +43,7 @@ export function YearView({ date, entriesByMonth, onSelectMonth, onShowSummary })
           icon={CalendarDays}
           tone="info"
           title={t("ledger:year.showMonth", { month: formatPeriod(date, "monthName") })}
-          value={formatWon(selectedMonth.net)}
-          valueColor={selectedMonth.net < 0 ? "danger" : "text"}
-          valueVariant="label"
+          subtitle={`${t("ledger:summary.net")} ${formatWon(selectedMonth.net)}`}
           onPress={onShowSummary}
         />
         {bestMonth && (
