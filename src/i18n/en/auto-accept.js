@@ -1,6 +1,7 @@
 export const autoAccept = {
   title: "Auto-Accept",
   pitch: "Take only the fees you want",
+  summary: "{{app}} ₩{{min}}–{{max}}",
   turnOn: "Turn on",
   options: {
     enabled: {
@@ -40,7 +41,7 @@ export const autoAccept = {
       noEffect: "Pressed, no effect",
       unconfirmed: "Pressed, not confirmed"
     },
-    feePositions: { inRange: "in range", belowMin: "too low", aboveMax: "too high" }
+    feePositions: { inRange: "In range", belowMin: "Below minimum", aboveMax: "Above maximum" }
   },
   premium: {
     title: "The fees you want, hands-free",

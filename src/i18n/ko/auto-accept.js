@@ -1,6 +1,7 @@
 export const autoAccept = {
   title: "자동 수락",
   pitch: "원하는 금액만 받아요",
+  summary: "{{app}} {{min}}~{{max}}원",
   turnOn: "알겠어요, 켤게요",
   options: {
     enabled: {

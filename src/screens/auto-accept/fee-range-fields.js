@@ -1,14 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { FieldError, TextField } from "@/components/text-field";
 import { spacing } from "@/design/tokens";
 import { useTextFieldProps } from "@/forms/form-text-field";
 
+/** On a narrower screen, the unit would clip "100,000". */
+const MIN_WIDTH_FOR_UNIT = 380;
+
 /** @param {{ rangeName: "single" | "bundle" }} props */
 export function FeeRangeFields({ control, trigger, app, rangeName }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const name = `${app}.${rangeName}`;
   const title = t(`autoAccept:range.${rangeName}`);
   const minProps = useTextFieldProps({ control, name: `${name}.min`, isAmount: true });
@@ -27,7 +31,7 @@ export function FeeRangeFields({ control, trigger, app, rangeName }) {
       label={label}
       isLabelHidden
       isInvalid={Boolean(error) || isReversed}
-      suffix={t("autoAccept:range.unit")}
+      suffix={width / fontScale >= MIN_WIDTH_FOR_UNIT && t("autoAccept:range.unit")}
       inputMode="numeric"
       selectTextOnFocus
       style={styles.field}

@@ -46,20 +46,18 @@ function DecisionRow({ decision: { time, app, fee, isBundle, result, feePosition
   const { t } = useTranslation();
   const { formatDate, formatTime, formatWon } = useFormatters();
   const appearance = RESULT_APPEARANCES[result];
-  const reason = appearance && t(`autoAccept:decisions.feePositions.${feePosition}`);
+  const heading = [t(`autoAccept:decisions.results.${result}`), fee !== null && formatWon(fee)];
   const details = [
-    `${formatDate(time)} ${formatTime(time)}`,
+    appearance && t(`autoAccept:decisions.feePositions.${feePosition}`),
     t(`common:deliveryAppShort.${app}`),
-    isBundle && t("history:bundle")
+    isBundle && t("history:bundle"),
+    `${formatDate(time)} ${formatTime(time)}`
   ];
   return (
     <ListRow
       {...(appearance ?? FAILURE_APPEARANCE)}
-      title={[t(`autoAccept:decisions.results.${result}`), reason].filter(Boolean).join(" · ")}
+      title={heading.filter(Boolean).join(" · ")}
       subtitle={details.filter(Boolean).join(" · ")}
-      value={fee === null ? null : formatWon(fee)}
-      valueColor="text"
-      valueVariant="label"
     />
   );
 }

@@ -12,7 +12,7 @@ import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
 
 export function AutoAcceptRow() {
   const { t } = useTranslation();
-  const { formatNumber, formatWon } = useFormatters();
+  const { formatNumber } = useFormatters();
   const { autoAccept, notices } = useRuntime();
   const rulesByApp = useFeatureState("autoAccept");
   const isPremium = useFeatureState("account", (state) => state.isPremium);
@@ -26,8 +26,11 @@ export function AutoAcceptRow() {
 
   function describeRule(app) {
     const { singleMin, singleMax } = rulesByApp[app];
-    const range = `${formatNumber(singleMin)}~${formatWon(singleMax)}`;
-    return `${t(`common:deliveryAppShort.${app}`)} ${range}`;
+    return t("autoAccept:summary", {
+      app: t(`common:deliveryAppShort.${app}`),
+      min: formatNumber(singleMin),
+      max: formatNumber(singleMax)
+    });
   }
 
   function turnOff() {

@@ -113,6 +113,6 @@ test("a decision is listed with its reason and fee", async () => {
 
   await performAndRender(phone, () => phone.simulator.baemin.showOffer({ fee: 9100 }));
 
-  expect(screen.getByText("거절 · 최대 초과")).toBeVisible();
-  expect(screen.getByText("9,100원")).toBeVisible();
+  expect(screen.getByText("거절 · 9,100원")).toBeVisible();
+  expect(screen.getByText(/^최대 초과 · 배민/)).toBeVisible();
 });
