@@ -47,7 +47,7 @@ export function createServices(appConfig = Constants.expoConfig) {
     notifications,
     linking,
     http,
-    openSocket: (path) => new WebSocket(serverUrl.replace(/^http/, "ws") + path),
+    openSocket: (path) => new WebSocket(http.getUri({ url: path }).replace(/^http/, "ws")),
     signIn: createSignIn({ serverUrl, googleWebClientId }),
     billing: createBilling({ http, applicationId }),
     files,

@@ -36,6 +36,7 @@ test("a build without keys has empty ones and no sign-in", () => {
 
 test.each([
   [SERVER_URL, "wss://api.example.com/relay/socket"],
+  [`${SERVER_URL}/`, "wss://api.example.com/relay/socket"],
   ["http://localhost:8080", "ws://localhost:8080/relay/socket"]
 ])("a socket to %s opens %s", (serverUrl, expectedUrl) => {
   globalThis.WebSocket = jest.fn();
