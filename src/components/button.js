@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
-import { GradientFill } from "@/components/gradient-fill";
+import { PrimaryFill } from "@/components/gradient-fill";
 import { Icon } from "@/components/icon";
 import { colors, radii, shadows, sizes, spacing, tones } from "@/design/tokens";
 
@@ -46,7 +46,7 @@ export function Button({
       isDisabled={isDisabled || isLoading}
       style={[styles.button, styles[variant], { minHeight }, style]}
     >
-      {variant === "primary" && <GradientFill borderRadius={radii.md} />}
+      {variant === "primary" && <PrimaryFill />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} size={iconSize} color={colors[color]} />}
       <AppText variant={textVariant} color={color} align="center" style={styles.label}>

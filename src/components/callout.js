@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: "row", gap: spacing.xs, padding: spacing.sm },
   texts: { flex: 1, gap: 2 },
   action: {
+    alignSelf: "stretch",
     justifyContent: "center",
     maxWidth: "40%",
     minHeight: sizes.touchTarget,

@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet } from "react-native";
 
-import { gradients } from "@/design/tokens";
+import { gradients, radii } from "@/design/tokens";
 
 const ENDS = { right: { x: 1, y: 0 }, down: { x: 0, y: 1 }, diagonal: { x: 1, y: 1 } };
 const START = { x: 0, y: 0 };
@@ -15,6 +15,15 @@ export function GradientFill({ colors = gradients.primary, direction = "right", 
       end={ENDS[direction]}
       style={[StyleSheet.absoluteFill, styles.fill, { borderRadius }]}
     />
+  );
+}
+
+export function PrimaryFill() {
+  return (
+    <>
+      <GradientFill borderRadius={radii.md} />
+      <GradientFill colors={gradients.buttonHighlight} direction="down" borderRadius={radii.md} />
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
-import { GradientFill } from "@/components/gradient-fill";
+import { PrimaryFill } from "@/components/gradient-fill";
 import { Icon } from "@/components/icon";
 import { colors, radii, shadows, sizes } from "@/design/tokens";
 
@@ -23,7 +23,7 @@ export function IconButton({
       {...pressableProps}
       style={[styles.button, styles[variant], { width: size, height: size }, style]}
     >
-      {variant === "primary" && <GradientFill borderRadius={radii.md} />}
+      {variant === "primary" && <PrimaryFill />}
       <Icon icon={icon} size={variant === "ghost" ? 24 : 22} color={colors[color]} />
     </AppPressable>
   );

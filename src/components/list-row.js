@@ -42,22 +42,25 @@ export function ListRow({
     <>
       {leading}
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.texts}>
-        <AppText variant="row" color={titleColor}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color={subtitleColor}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText variant="row" color={titleColor}>
+            {title}
           </AppText>
-        )}
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color={subtitleColor}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {pill && <Pill {...pill} />}
       </View>
       {value != null && (
         <AppText variant={valueVariant} color={valueColor} align="right" style={styles.value}>
           {value}
         </AppText>
       )}
-      {pill && <Pill {...pill} />}
+
       {trailing}
       {hasChevron && (
         <Icon icon={ChevronRight} size={18} color={colors.textMuted} style={styles.chevron} />
@@ -83,7 +86,16 @@ const styles = StyleSheet.create({
     paddingVertical: 10
   },
   divider: { borderTopWidth: 1, borderTopColor: colors.divider },
-  texts: { flex: 1, gap: 1 },
+  // The pill moves under the texts when it would leave them less than `flexBasis`.
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.xs,
+    rowGap: 6
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 108, gap: 1 },
   value: { maxWidth: "50%" },
   chevron: { marginLeft: -spacing.xxs }
 });

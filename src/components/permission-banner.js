@@ -6,12 +6,12 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Icon } from "@/components/icon";
-import { useMissingPermissions } from "@/components/use-missing-permissions";
+import { useMissingRequiredPermissions } from "@/components/use-missing-permissions";
 import { colors, radii, spacing, tones } from "@/design/tokens";
 
 export function PermissionBanner() {
   const { t } = useTranslation();
-  const [permission] = useMissingPermissions();
+  const [permission] = useMissingRequiredPermissions();
   if (!permission) return null;
 
   return (

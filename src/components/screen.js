@@ -1,10 +1,11 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { GradientFill } from "@/components/gradient-fill";
 import { PermissionBanner } from "@/components/permission-banner";
 import { ScreenBackground } from "@/components/screen-background";
 import { useBottomClearance } from "@/components/use-bottom-clearance";
-import { colors, sizes, spacing } from "@/design/tokens";
+import { colors, gradients, sizes, spacing } from "@/design/tokens";
 
 /**
  * The frame of a screen. `header`, the permission banner and `footer` stay pinned while
@@ -46,7 +47,12 @@ export function Screen({
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
         {Boolean(footer) && (
-          <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>
+          <View style={[styles.footer, { paddingBottom: bottomClearance }]}>
+            <View style={styles.footerFade}>
+              <GradientFill colors={gradients.bottomFade} direction="down" />
+            </View>
+            {footer}
+          </View>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -63,6 +69,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.xxs
+  },
+  footerFade: {
+    position: "absolute",
+    top: -spacing.md,
+    left: 0,
+    right: 0,
+    height: 2 * spacing.md,
+    pointerEvents: "none"
   },
   footer: { gap: spacing.xs, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.xs }
 });

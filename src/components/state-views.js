@@ -57,7 +57,7 @@ export function LoadingState({ label, style }) {
 
 const styles = StyleSheet.create({
   state: { alignItems: "center", justifyContent: "center", gap: 6, paddingTop: spacing.xs },
-  loading: { gap: spacing.sm, paddingVertical: spacing.xl, paddingTop: spacing.xl },
+  loading: { gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: spacing.xl },
   emblem: { padding: spacing.md, marginBottom: spacing.xs },
   halo: { borderRadius: radii.pill, opacity: 0.5 },
   disc: { padding: spacing.lg, borderRadius: radii.pill },

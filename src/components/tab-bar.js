@@ -8,9 +8,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
+import { GradientFill } from "@/components/gradient-fill";
 import { Icon } from "@/components/icon";
 import { TAB_BAR_MARGIN } from "@/components/use-bottom-clearance";
-import { colors, radii, shadows, sizes, spacing, tones } from "@/design/tokens";
+import { colors, gradients, radii, shadows, sizes, spacing, tones } from "@/design/tokens";
 
 // By route name, in display order.
 const TAB_ICONS = {
@@ -25,7 +26,8 @@ export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const tabNames = Object.keys(TAB_ICONS).filter((name) => state.routeNames.includes(name));
   return (
-    <View style={[styles.container, { bottom: insets.bottom + TAB_BAR_MARGIN }]}>
+    <View style={[styles.container, { paddingBottom: insets.bottom + TAB_BAR_MARGIN }]}>
+      <GradientFill colors={gradients.bottomFade} direction="down" />
       <View role="tablist" style={styles.bar}>
         {tabNames.map((name) => (
           <Tab
@@ -52,7 +54,7 @@ function Tab({ icon, label, isSelected, onPress }) {
       style={[styles.tab, isSelected && styles.selectedTab]}
     >
       <Icon icon={icon} size={22} color={colors[color]} />
-      <AppText variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <AppText variant="tiny" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
     </AppPressable>
@@ -62,8 +64,10 @@ function Tab({ icon, label, isSelected, onPress }) {
 const styles = StyleSheet.create({
   container: {
     position: "absolute",
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.md,
     alignItems: "center",
     pointerEvents: "box-none"
   },

@@ -19,3 +19,17 @@ export function useMissingPermissions() {
   if (locationPermission !== "granted") missingPermissions.push("location");
   return missingPermissions;
 }
+
+/**
+ * The missing permissions that this phone's mode depends on. A navigation phone reads no delivery
+ * app and detects no arrival, so it needs accessibility only for auto-start.
+ */
+export function useMissingRequiredPermissions() {
+  const missingPermissions = useMissingPermissions();
+  const isNavigationPhone = useFeatureState("settings", (state) => state.phoneMode === "dual_nav");
+  const autoStart = useFeatureState("settings", (state) => state.autoStart);
+  if (!isNavigationPhone) return missingPermissions;
+  return missingPermissions.filter(
+    (permission) => permission === "overlay" || (autoStart && permission !== "location")
+  );
+}

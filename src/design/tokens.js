@@ -51,6 +51,13 @@ export const tones = {
 export const gradients = {
   primary: ["#6A45F5", "#2F5FF0", "#0877C9"],
   brand: ["#7A54FF", "#2F5FF0", "#18B9F0"],
+  buttonHighlight: [
+    "rgba(255, 255, 255, 0.16)",
+    "rgba(255, 255, 255, 0)",
+    "rgba(255, 255, 255, 0)"
+  ],
+  /** Fades scrolling content out above a footer or the tab bar. */
+  bottomFade: [`${colors.backgroundEnd}00`, colors.backgroundEnd, colors.backgroundEnd],
   cardHighlight: ["rgba(255, 255, 255, 0.05)", "rgba(255, 255, 255, 0)"]
 };
 

@@ -38,7 +38,7 @@ export const common = {
   },
   permissionBanner: {
     fix: "Fix",
-    accessibility: { title: "Accessibility is off", body: "Automatic guidance is paused" },
+    accessibility: { title: "Accessibility is off", body: "Guidance is paused" },
     connection: { title: "Accessibility stopped", body: "Turn it off and on again" },
     overlay: { title: "Display over apps is off", body: "Guidance and stickers can't open" },
     location: { title: "Location is off", body: "Arrival detection is paused" }

@@ -4,7 +4,7 @@ export const home = {
   waiting: { title: "No job in progress", body: "Accept an offer and it appears here." },
   paused: {
     title: "You're on a break",
-    body: "No screen is read while paused.",
+    body: "No offer is read while paused.",
     resume: "Go on duty"
   },
   openApp: "Open {{app}}",

@@ -6,8 +6,8 @@ export const onboarding = {
     body: "No more copying addresses.\nGuidance opens as you accept.",
     drivingTitle: "Never tap while driving",
     drivingBody: "Stop somewhere safe first",
-    addressTitle: "Addresses have three uses",
-    addressBody: "Guidance, your other phone, history",
+    addressTitle: "Addresses stay private",
+    addressBody: "Only for guidance, your other phone and your history",
     start: "I understand, let's start"
   },
   disclosure: {

@@ -4,7 +4,7 @@ export const home = {
   waiting: { title: "진행 중인 배달이 없어요", body: "배차를 수락하면 여기에 바로 떠요." },
   paused: {
     title: "잠시 쉬고 있어요",
-    body: "쉬는 동안에는 화면을 읽지 않아요.",
+    body: "쉬는 동안에는 배차를 읽지 않아요.",
     resume: "운행 시작"
   },
   openApp: "{{app}} 열기",

@@ -11,13 +11,13 @@ import { BackHeader } from "@/components/headers";
 import { Screen } from "@/components/screen";
 import { EmptyState, ErrorState, LoadingState } from "@/components/state-views";
 import { useBottomClearance } from "@/components/use-bottom-clearance";
-import { useStoredJobs } from "@/screens/history/use-stored-jobs";
 import { sizes, spacing } from "@/design/tokens";
 import { useFormatters } from "@/i18n/use-formatters";
 import { selectTodayTotals } from "@/jobs/select-stops";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
 import { createHistoryPager } from "@/screens/history/create-history-pager";
 import { HistoryJobCard } from "@/screens/history/history-job-card";
+import { useStoredJobs } from "@/screens/history/use-stored-jobs";
 
 const PAGE_JOB_COUNT = 30;
 

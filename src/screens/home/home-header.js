@@ -1,26 +1,29 @@
 import { parseISO } from "date-fns/parseISO";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { BrandMark } from "@/components/brand-mark";
 import { SwitchIndicator } from "@/components/switch";
-import { useMissingPermissions } from "@/components/use-missing-permissions";
+import { useMissingRequiredPermissions } from "@/components/use-missing-permissions";
 import { radii, sizes, spacing, tones } from "@/design/tokens";
 import { useFormatters } from "@/i18n/use-formatters";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
 
+// In dp at the default font scale. In a narrower header the date would wrap.
+const MINIMUM_WIDTH_WITH_MARK = 340;
 const STATUS_TONES = { running: "success", suspended: "danger", paused: "neutral" };
 
 export function HomeHeader() {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { formatDateWithWeekday } = useFormatters();
   const workDay = useFeatureState("jobs", (state) => state.workDay);
 
   return (
     <View style={styles.header}>
-      <BrandMark />
+      {width / fontScale >= MINIMUM_WIDTH_WITH_MARK && <BrandMark />}
       <View style={styles.texts}>
         <AppText role="heading" variant="section">
           {t("common:appName")}
@@ -39,7 +42,9 @@ function MasterSwitch() {
   const { updateSettings } = useRuntime().settings;
   const isOn = useFeatureState("settings", (settings) => settings.isAssistantEnabled);
   // Guidance opens without the location permission.
-  const isSuspended = useMissingPermissions().some((permission) => permission !== "location");
+  const isSuspended = useMissingRequiredPermissions().some(
+    (permission) => permission !== "location"
+  );
   const enabledStatus = isSuspended ? "suspended" : "running";
   const status = isOn ? enabledStatus : "paused";
   const { color, fill } = tones[STATUS_TONES[status]];

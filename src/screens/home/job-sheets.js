@@ -42,6 +42,7 @@ export function JobSheets({ job, visibleSheet, onChange }) {
             tone="success"
             title={t("home:menu.finish")}
             subtitle={t("home:menu.finishDescription")}
+            hasChevron={false}
             onPress={() => jobs.finishJob(job.id)}
           />
           <ListRow

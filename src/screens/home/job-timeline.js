@@ -59,7 +59,7 @@ function CurrentStop({ stop, isAddressNotFound }) {
 
 function OtherStop({ stop }) {
   const { t } = useTranslation();
-  const legLabel = stop.isFinished ? t("home:pickedUp") : t(`common:legPlace.${stop.leg}`);
+  const legLabel = stop.isFinished ? t("home:pickedUp") : t(`common:leg.${stop.leg}`);
   const caption = stop.address
     ? [formatRegion(stop.address), legLabel].filter(Boolean).join(" · ")
     : t("home:addressLater");

@@ -15,13 +15,13 @@ import { ListCard } from "@/components/list-card";
 import { Pill } from "@/components/pill";
 import { Screen } from "@/components/screen";
 import { EmptyState, ErrorState, LoadingState } from "@/components/state-views";
-import { useStoredJobs } from "@/screens/history/use-stored-jobs";
 import { spacing } from "@/design/tokens";
 import { useFormatters } from "@/i18n/use-formatters";
 import { listJobStops } from "@/jobs/select-stops";
 import { useRuntime } from "@/runtime/runtime-context";
 import { HistoryStopRow } from "@/screens/history/history-job-card";
 import { getJobStatusPill } from "@/screens/history/job-status";
+import { useStoredJobs } from "@/screens/history/use-stored-jobs";
 import { AddressUses } from "@/screens/job/address-uses";
 
 export function JobScreen() {

@@ -6,9 +6,9 @@ import { View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { ErrorState, LoadingState } from "@/components/state-views";
-import { useStoredJobs } from "@/screens/history/use-stored-jobs";
 import { useFormatters } from "@/i18n/use-formatters";
 import { useRuntime } from "@/runtime/runtime-context";
+import { useStoredJobs } from "@/screens/history/use-stored-jobs";
 
 export function StoredAddressCard() {
   const { t } = useTranslation();

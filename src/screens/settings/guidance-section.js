@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/list-card";
-import { OptionRow } from "@/components/option-sheet";
+import { OptionRow } from "@/components/option-row";
 import { Section } from "@/components/section";
 import { SwitchRow } from "@/components/switch";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";

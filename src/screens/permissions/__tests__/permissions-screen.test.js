@@ -38,6 +38,21 @@ describe("the banner", () => {
     expect(screen.getByRole("switch", { name: "자동 길안내" })).toBeChecked();
   });
 
+  test.each([
+    [false, 0],
+    [true, 1]
+  ])(
+    "on a navigation phone with autoStart %s, shows %i times for accessibility",
+    async (autoStart, expectedCount) => {
+      await renderPhone("/", {
+        state: { accessibility: "off", locationPermission: "denied" },
+        settings: { phoneMode: "dual_nav", autoStart }
+      });
+
+      expect(screen.queryAllByRole("button", { name: "해결" })).toHaveLength(expectedCount);
+    }
+  );
+
   test("leads to the accessibility settings", async () => {
     const phone = await renderPhone("/", { state: { accessibility: "off" } });
 
