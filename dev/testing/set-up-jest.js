@@ -2,6 +2,17 @@ import "react-native-gesture-handler/jestSetup";
 
 import { runningSimulators } from "./running-simulators";
 
+// Hermes lacks these constructors, so code that needs one without a polyfill must fail here too.
+for (const name of [
+  "DisplayNames",
+  "ListFormat",
+  "PluralRules",
+  "RelativeTimeFormat",
+  "Segmenter"
+]) {
+  delete Intl[name];
+}
+
 // An error that reached `services.reportError` fails the test.
 afterEach(() => {
   const simulators = [...runningSimulators];

@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules. Without it, i18next looks up a "_one" key, which Korean lacks.
+import "intl-pluralrules";
+
 import { createInstance } from "i18next";
 
 import { en } from "@/i18n/en";
