@@ -3,9 +3,13 @@ import { createStore } from "zustand/vanilla";
 import { DELIVERY_APP_PACKAGES, findDeliveryApp } from "@/delivery-apps/delivery-apps";
 import { findInstalledPackage } from "@/guidance/navigation-apps";
 
+/** A launched app takes up to this long to cover the one in front. */
+const LAUNCH_DURATION_MS = 2000;
+
 /** Knows which app is in front, and resumes an app without restarting what it shows. */
 export function createAppSwitcher({ services, settings, notices }) {
-  const { device } = services;
+  const { device, clock } = services;
+  let lastLaunch = null;
   const store = createStore(() => ({
     /** The app last seen or launched in front. Apps that are not observed report nothing. */
     foregroundPackage: null,
@@ -21,15 +25,27 @@ export function createAppSwitcher({ services, settings, notices }) {
     store.setState({ foregroundPackage, lastDeliveryApp });
   }
 
+  function recordLaunch(packageName) {
+    lastLaunch = { packageName, time: clock.getTime() };
+    setForegroundPackage(packageName);
+  }
+
   function recordGuidanceLaunch(packageName) {
-    store.setState({ foregroundPackage: packageName, guidancePackage: packageName });
+    store.setState({ guidancePackage: packageName });
+    recordLaunch(packageName);
+  }
+
+  /** The app, other than a delivery app, that may still be coming forward; or null. */
+  function getLaunchingPackage() {
+    const isRecent = lastLaunch && clock.getTime() - lastLaunch.time < LAUNCH_DURATION_MS;
+    return isRecent && !findDeliveryApp(lastLaunch.packageName) ? lastLaunch.packageName : null;
   }
 
   /** Resolves to whether the launch was requested. */
   async function openApp(packageName) {
     const result = packageName ? await device.launchApp(packageName) : "not_found";
     if (result === "requested") {
-      setForegroundPackage(packageName);
+      recordLaunch(packageName);
       return true;
     }
     const messageKey = result === "not_found" ? "notices:appNotInstalled" : "notices:appNotOpened";
@@ -60,6 +76,7 @@ export function createAppSwitcher({ services, settings, notices }) {
     start,
     setForegroundPackage,
     recordGuidanceLaunch,
+    getLaunchingPackage,
     openApp,
     openDeliveryApp,
     openNavigationApp

@@ -22,6 +22,13 @@ export function createOfferSwitching(runtime) {
     return findDeliveryApp(appSwitcher.store.getState().foregroundPackage);
   }
 
+  /** No event arrives when the rider leaves a delivery app for an app that is not observed. */
+  async function clearCoveredApp() {
+    const app = getForegroundApp();
+    const isCovered = app && !(await screenMonitor.captureApp(app));
+    if (isCovered && getForegroundApp() === app) appSwitcher.setForegroundPackage(null);
+  }
+
   function isGuidanceInFront() {
     const { foregroundPackage, guidancePackage } = appSwitcher.store.getState();
     return foregroundPackage !== null && foregroundPackage === guidancePackage;
@@ -41,6 +48,7 @@ export function createOfferSwitching(runtime) {
   async function showWaitingOffers() {
     let shouldReturnToGuidance = false;
     for (const app of waitingApps) {
+      await clearCoveredApp();
       if (getForegroundApp() !== app) await waitUntilOfferEnds(getForegroundApp());
       waitingApps.delete(app);
       if (!screenMonitor.isTrackingJobs()) continue;
@@ -56,6 +64,7 @@ export function createOfferSwitching(runtime) {
   }
 
   async function returnToCurrentStop(shouldReturnToGuidance) {
+    await clearCoveredApp();
     const stop = selectCurrentStop(jobs.store.getState());
     const foregroundApp = getForegroundApp();
     if (!stop || !foregroundApp || !screenMonitor.isTrackingJobs()) return;

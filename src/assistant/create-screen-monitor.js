@@ -64,8 +64,14 @@ export function createScreenMonitor(runtime) {
   }
 
   function updateForegroundPackage(captures) {
-    if (captures.length > 0) appSwitcher.setForegroundPackage(captures[0].window.packageName);
-    else if (isDeliveryAppInFront()) appSwitcher.setForegroundPackage(null);
+    const launchingPackage = appSwitcher.getLaunchingPackage();
+    if (captures.length > 0) {
+      appSwitcher.setForegroundPackage(captures[0].window.packageName);
+      // An app that is not observed sends no event when it has covered the delivery app.
+      if (launchingPackage) isCaptureRequested = true;
+    } else if (isDeliveryAppInFront()) {
+      appSwitcher.setForegroundPackage(launchingPackage);
+    }
   }
 
   function isDeliveryAppInFront() {

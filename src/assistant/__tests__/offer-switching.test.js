@@ -62,6 +62,39 @@ test("a rider who was reading the delivery app stays in it after the offer", asy
   expect(getForegroundPackage(phone)).toBe(BAEMIN);
 });
 
+test("an offer brings its app forward after the rider left it for an unobserved app", async () => {
+  const phone = await startTestPhone();
+  await phone.perform(() => phone.simulator.openApp("baemin"));
+  await phone.perform(() => phone.simulator.openApp("messenger"));
+
+  await receiveBackgroundOffer(phone, "baemin");
+
+  expect(getForegroundPackage(phone)).toBe(BAEMIN);
+});
+
+test("guidance does not return over an app that the rider opened during the offer", async () => {
+  const phone = await startGuidedJob();
+  await receiveBackgroundOffer(phone, "coupang");
+
+  await phone.perform(() => phone.simulator.openApp("messenger"), 90_000);
+
+  expect(getForegroundPackage(phone)).not.toBe(KAKAO_NAVI);
+});
+
+test("guidance returns to a fallback app that was slow to come forward", async () => {
+  const phone = await startTestPhone({ services: { config: { kakaoAppKey: "" } } });
+  const { linking } = phone.runtime.services;
+  const { openUrl } = linking;
+  linking.openUrl = async (url) => void phone.clock.waitForDelay(600).then(() => openUrl(url));
+  await phone.perform(() => phone.simulator.baemin.assignJob(), 300);
+  await phone.perform(phone.runtime.screenMonitor.requestCapture, 3000);
+  await receiveBackgroundOffer(phone, "coupang");
+
+  await phone.perform(phone.simulator.coupang.rejectOffer, 3000);
+
+  expect(getForegroundPackage(phone)).toBe("com.skt.tmap.ku");
+});
+
 test("a second app's offer waits until the first is answered", async () => {
   const phone = await startGuidedJob();
   await receiveBackgroundOffer(phone, "baemin");
