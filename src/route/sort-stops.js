@@ -83,21 +83,24 @@ function searchOrders(stops, origin) {
     return pickup ? 1 << stops.indexOf(pickup) : 0;
   });
   const completeMask = (1 << stops.length) - 1;
-  const pathsByState = new Map();
+  const pathsByLastIndex = stops.map(() => Array(completeMask + 1).fill(null));
 
   function findBestPath(lastIndex, visitedMask) {
-    if (visitedMask === completeMask) return { meters: 0 };
-    const state = visitedMask * points.length + lastIndex;
-    if (pathsByState.has(state)) return pathsByState.get(state);
-
-    let bestPath = { meters: Infinity };
+    const bestPath = {
+      meters: visitedMask === completeMask ? 0 : Infinity,
+      stop: null,
+      rest: null
+    };
     for (let index = 0; index < stops.length; index++) {
-      if (visitedMask & (1 << index) || requiredMasks[index] & ~visitedMask) continue;
-      const rest = findBestPath(index, visitedMask | (1 << index));
+      const nextMask = visitedMask | (1 << index);
+      if (nextMask === visitedMask || requiredMasks[index] & ~visitedMask) continue;
+      const rest = (pathsByLastIndex[index][nextMask] ??= findBestPath(index, nextMask));
       const meters = distances[lastIndex][index] + rest.meters;
-      if (meters < bestPath.meters) bestPath = { meters, stop: stops[index], rest };
+      if (meters >= bestPath.meters) continue;
+      bestPath.meters = meters;
+      bestPath.stop = stops[index];
+      bestPath.rest = rest;
     }
-    pathsByState.set(state, bestPath);
     return bestPath;
   }
 

@@ -1,5 +1,5 @@
 export const route = {
-  title: "Today’s route",
+  title: "Route Map",
   empty: {
     title: "No stops today",
     body: "Accept an offer to see it on the map.",
@@ -44,11 +44,11 @@ export const route = {
     online_one: "{{count}} unplaced stop opens by its address",
     online_other: "{{count}} unplaced stops open by their address"
   },
-  suggestion: { message: "Another order saves {{distance}} straight-line", apply: "Use it" },
+  suggestion: { message: "Another order saves {{distance}} in a straight line", apply: "Use it" },
   action: {
     sort: "Sort shortest",
     start: "Start",
-    stop: "End the route",
+    stop: "End",
     undo: "Undo",
     done: "Done"
   },

@@ -20,7 +20,7 @@ export const route = {
     straightDistance: "직선 {{distance}}",
     tapHint: "핀을 눌러 순서를 바꿀 수 있어요",
     oneStop: "마지막 한 곳이에요",
-    sorted: "내 위치에서 짧은 순서예요",
+    sorted: "내 위치를 기준으로 정렬했어요",
     sortedFromFirstStop: "내 위치를 몰라 1번부터 정렬했어요",
     noPosition: "내 위치를 몰라 1번부터 계산해요",
     changed: "출발하면 이 순서로 안내해요",
@@ -45,7 +45,7 @@ export const route = {
   action: {
     sort: "최단 정렬",
     start: "출발",
-    stop: "경로 안내 끝내기",
+    stop: "끝내기",
     undo: "되돌리기",
     done: "완료"
   },

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createRoutePlanner } from "@/route/create-route-planner";
 import { findRequiredPickup } from "@/route/sort-stops";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { calculateDistanceMeters, hasCoordinates } from "@/geo/calculate-distance";
 import { calculateRouteMeters } from "@/route/measure-route";

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { LegMarker } from "@/components/leg-marker";
+import { Icon } from "@/components/icon";
+import { LEG_ICONS, LegMarker } from "@/components/leg-marker";
 import { colors, radii, sizes } from "@/design/tokens";
 
 const PIN_SIZE = 34;
@@ -15,6 +16,9 @@ export function StopPin({ leg, number, isHighlighted }) {
   return (
     <View style={[styles.pin, borderStyle]}>
       <LegMarker leg={leg} number={number} size={PIN_SIZE} isHollow={number === null} />
+      {number === null && (
+        <Icon icon={LEG_ICONS[leg]} size={16} color={colors[leg]} style={styles.icon} />
+      )}
     </View>
   );
 }
@@ -36,7 +40,13 @@ export function RiderDot() {
 }
 
 const styles = StyleSheet.create({
-  pin: { borderWidth: PIN_BORDER_WIDTH, backgroundColor: colors.background },
+  icon: { position: "absolute" },
+  pin: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: PIN_BORDER_WIDTH,
+    backgroundColor: colors.background
+  },
   finished: { opacity: 0.4 },
   halo: {
     alignItems: "center",

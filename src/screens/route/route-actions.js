@@ -4,17 +4,21 @@ import Check from "lucide-react-native/icons/check";
 import Crown from "lucide-react-native/icons/crown";
 import Navigation from "lucide-react-native/icons/navigation";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/button";
 import { ButtonRow } from "@/components/button-row";
 import { ConfirmDialog } from "@/components/confirm-dialog";
+import { spacing } from "@/design/tokens";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
+import { useIsNarrow } from "@/screens/route/use-is-narrow";
+
+const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 export function RouteActions({ route }) {
   const { t } = useTranslation();
-  const { jobs } = useRuntime();
   const { planner, isStarted, stops } = route;
 
   if (route.isTapping) {
@@ -34,10 +38,7 @@ export function RouteActions({ route }) {
     <ButtonRow>
       {route.canReorder && <SortButton route={route} />}
       {isStarted ? (
-        <Button
-          label={t(`common:completeLeg.${stops[0].leg}`)}
-          onPress={() => jobs.completeStop(stops[0])}
-        />
+        <CompleteButton key={stops[0].id} stop={stops[0]} />
       ) : (
         <Button
           label={t("route:action.start")}
@@ -50,9 +51,39 @@ export function RouteActions({ route }) {
   );
 }
 
+/** It replaces the button that was just pressed, so a double tap must not finish `stop` too. */
+function CompleteButton({ stop }) {
+  const { t } = useTranslation();
+  const { jobs, notices } = useRuntime();
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  function completeStop() {
+    if (stop.leg === "delivery") {
+      const action = { labelKey: "notices:undo", onPress: jobs.undoFinish };
+      notices.showNotice({ messageKey: "home:finished", tone: "success", action });
+    }
+    return jobs.completeStop(stop);
+  }
+
+  return (
+    <Button
+      label={t(`common:completeLeg.${stop.leg}`)}
+      isDisabled={!isEnabled}
+      onPress={completeStop}
+      style={styles.completeButton}
+    />
+  );
+}
+
 function SortButton({ route: { planner, isSorting } }) {
   const { t } = useTranslation();
   const isPremium = useFeatureState("account", (account) => account.isPremium);
+  const isNarrow = useIsNarrow();
+  const icon = isPremium ? ArrowDownUp : Crown;
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   async function sortStops() {
@@ -68,7 +99,7 @@ function SortButton({ route: { planner, isSorting } }) {
     <>
       <Button
         label={t("route:action.sort")}
-        icon={isPremium ? ArrowDownUp : Crown}
+        icon={isNarrow ? undefined : icon}
         variant="secondary"
         isLoading={isSorting}
         onPress={sortStops}
@@ -85,3 +116,5 @@ function SortButton({ route: { planner, isSorting } }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ completeButton: { paddingHorizontal: spacing.xxs } });

@@ -1,8 +1,8 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from "react-native-reanimated";
 
 import { AppPressable } from "@/components/app-pressable";
 import { useBottomClearance } from "@/components/use-bottom-clearance";
@@ -16,8 +16,16 @@ import { FinishedStopList, StopList } from "@/screens/route/stop-list";
 const DRAG_THRESHOLD = 12;
 const HANDLE_HIT_SLOP = { top: 14, bottom: 14 };
 
-/** `collapsedTop` and `expandedTop` are distances from the top of the screen. */
-export function RouteSheet({ route, finishedStops, collapsedTop, expandedTop }) {
+/**
+ * `collapsedTop` and `expandedTop` are distances from the top of the screen. Memoized, because the
+ * screen renders on every frame of a map gesture.
+ */
+export const RouteSheet = memo(function RouteSheet({
+  route,
+  finishedStops,
+  collapsedTop,
+  expandedTop
+}) {
   const { t } = useTranslation();
   const bottomClearance = useBottomClearance();
   const [isExpansionRequested, setIsExpansionRequested] = useState(false);
@@ -25,14 +33,16 @@ export function RouteSheet({ route, finishedStops, collapsedTop, expandedTop }) 
   const canExpand = hasStops || finishedStops.length > 0;
   const isExpanded = canExpand && isExpansionRequested;
 
-  const top = isExpanded ? expandedTop : collapsedTop;
+  const expansion = useDerivedValue(() =>
+    withTiming(isExpanded ? 1 : 0, { duration: durations.slow })
+  );
   const positionStyle = useAnimatedStyle(() => ({
-    top: withTiming(top, { duration: durations.slow })
+    top: collapsedTop + (expandedTop - collapsedTop) * expansion.get()
   }));
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart(({ velocityY }) => setIsExpansionRequested(velocityY < 0));
+    .onEnd(({ translationY }) => setIsExpansionRequested(translationY < 0));
 
   return (
     <Animated.View
@@ -77,7 +87,7 @@ export function RouteSheet({ route, finishedStops, collapsedTop, expandedTop }) 
       </View>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sheet: {

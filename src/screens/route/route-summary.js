@@ -1,4 +1,3 @@
-import CircleStop from "lucide-react-native/icons/circle-stop";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import X from "lucide-react-native/icons/x";
@@ -6,16 +5,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
 import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { colors, sizes, spacing } from "@/design/tokens";
 import { useFormatters } from "@/i18n/use-formatters";
 import { useRuntime } from "@/runtime/runtime-context";
+import { useIsNarrow } from "@/screens/route/use-is-narrow";
 
 export function RouteSummary({ route }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { jobs } = useRuntime();
+  const isNarrow = useIsNarrow();
   const { planner, stops, totalMeters, isTapping } = route;
   const { messageKey, color = "textMuted", icon } = getStatus(route);
   const totals = [t("common:stopCount", { count: stops.length })];
@@ -26,7 +28,7 @@ export function RouteSummary({ route }) {
   return (
     <View style={styles.summary}>
       <View accessible aria-live="polite" style={styles.texts}>
-        <AppText role="heading" variant="section">
+        <AppText role="heading" variant={isNarrow ? "label" : "section"}>
           {isTapping
             ? t("route:summary.tapping", { number: route.nextNumber })
             : totals.join(" · ")}
@@ -45,7 +47,12 @@ export function RouteSummary({ route }) {
         <IconButton icon={X} label={t("common:action.cancel")} onPress={planner.discardTaps} />
       )}
       {route.isStarted && !isTapping && (
-        <IconButton icon={CircleStop} label={t("route:action.stop")} onPress={jobs.stopRoute} />
+        <Button
+          label={t("route:action.stop")}
+          variant="danger"
+          size="small"
+          onPress={jobs.stopRoute}
+        />
       )}
     </View>
   );
@@ -71,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
-    marginBottom: spacing.xxs
+    marginBottom: 6
   },
   texts: { flex: 1, gap: 2 },
   status: { flexDirection: "row", alignItems: "center", gap: spacing.xxs }
