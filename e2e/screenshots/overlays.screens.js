@@ -12,7 +12,6 @@ import {
   tapSticker
 } from "../support/overlay-actions";
 
-const DAY_MS = 24 * 60 * 60_000;
 const OPTIONS = {
   time: SCREENSHOT_TIME,
   settings: { navApp: "tmap", motorcycleNoticeApps: ["tmap"] }
@@ -28,9 +27,10 @@ captureState("overlays/job-bar", OPTIONS, async (phone) => {
   await phone.simulate("coupang.update", { isDispatchOn: false });
   await switchToApp(phone, "coupang");
   await expect(getOverlay(phone, "sticker:coupang_toggle")).toContainText("OFF");
-  await phone.evaluate(({ runtime }) =>
-    runtime.overlays.addAppSticker({ packageName: "com.example.music", label: "음악" })
-  );
+  await phone.evaluate(({ runtime: { overlays } }) => {
+    overlays.addAppSticker({ packageName: "com.example.music", label: "음악" });
+    return overlays.refreshInstalledApps();
+  });
   await startGuidance(phone);
 });
 
@@ -53,14 +53,17 @@ captureState("overlays/grey", { ...OPTIONS, state: { accessibility: "off" } }, (
   switchToApp(phone, "baemin")
 );
 
+// 75 jobs from 15:05, which is in the same work day in Seoul and in UTC.
 const storedValues = createStoredJobs({
-  time: SCREENSHOT_TIME + DAY_MS - 380 * 60_000,
+  time: Date.parse("2026-10-15T15:05:00+09:00"),
   dayCount: 1,
   jobsPerDay: 75
 });
-captureState("overlays/history", { ...OPTIONS, storedValues }, (phone) =>
-  openPanel(phone, "tmap", "history")
-);
+const eveningTime = Date.parse("2026-10-14T21:20:00+09:00");
+captureState("overlays/history", { ...OPTIONS, time: eveningTime, storedValues }, async (phone) => {
+  await openPanel(phone, "tmap", "history");
+  await expect(getOverlay(phone, "history")).toContainText("오늘 받은 주소150");
+});
 captureState("overlays/history-empty", OPTIONS, (phone) => openPanel(phone, "tmap", "history"));
 captureState("overlays/volume", OPTIONS, (phone) => openPanel(phone, "tmap", "volume"));
 

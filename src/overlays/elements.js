@@ -43,6 +43,8 @@ export function createBox(fields) {
   return createColumn(fields, []);
 }
 
+export const DIVIDER = createBox({ width: "fill", height: 1, background: overlayColors.divider });
+
 export function createText(text, fields) {
   return {
     type: "text",

@@ -8,9 +8,9 @@ export const stickers = {
     volume: "Volume"
   },
   description: {
-    switch: "Orders or navigation",
-    scan: "Read it off the screen",
-    baemin_toggle: "New offers on or off",
+    switch: "Orders or guidance",
+    scan: "From any screen",
+    baemin_toggle: "Offers on or off",
     coupang_toggle: "Go online or offline",
     history: "Reopen guidance",
     volume: "Media and calls"
@@ -40,7 +40,6 @@ export const stickers = {
     noMatchBody: "Check the name, or install the app first.",
     errorTitle: "Couldn't list your apps"
   },
-  jobBar: { title: "Job bar", description: "Your stop, over navigation" },
   resetPositions: {
     title: "Reset positions",
     description: "Stickers and the job bar",

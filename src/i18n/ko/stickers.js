@@ -35,10 +35,9 @@ export const stickers = {
     noMatchBody: "이름을 확인하거나 앱을 먼저 설치해 주세요.",
     errorTitle: "앱 목록을 읽지 못했어요"
   },
-  jobBar: { title: "배달 바", description: "내비 위에 주소와 완료 버튼" },
   resetPositions: {
     title: "처음 위치로",
-    description: "끌어서 옮긴 스티커와 배달 바",
+    description: "끌어서 옮긴 스티커와 진행 바",
     done: "처음 위치로 되돌렸어요"
   }
 };

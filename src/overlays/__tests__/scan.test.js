@@ -57,11 +57,11 @@ test("highlights a plain address, a split one, and two in one node", async () =>
   );
 });
 
-test("a highlight is centered on its text", async () => {
+test("a highlight covers its text and is large enough to tap", async () => {
   const bounds = [150, 900, 900, 960];
   const phone = await scanNodes([{ text: "서울 강남구 테헤란로 152", bounds }]);
 
-  expect(listHighlights(phone)).toMatchObject([{ left: 38, top: 282, width: 274, height: 56 }]);
+  expect(listHighlights(phone)).toMatchObject([{ left: 38, top: 288, width: 274, height: 56 }]);
 });
 
 test("a confirmed pickup creates a job and opens guidance", async () => {

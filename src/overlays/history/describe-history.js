@@ -2,7 +2,6 @@ import { formatStreetAddress } from "@/address/address";
 import { colors, radii, sizes, spacing, tones } from "@/design/tokens";
 import { getFormatters } from "@/i18n/format";
 import {
-  createBox,
   createCaption,
   createCloseButton,
   createColumn,
@@ -10,7 +9,7 @@ import {
   createIcon,
   createRow,
   createText,
-  overlayColors,
+  DIVIDER,
   SURFACE
 } from "@/overlays/elements";
 import { getSafeArea } from "@/overlays/screen-area";
@@ -21,7 +20,6 @@ const ICON_SIZE = 22;
 const LEG_PILL_WIDTHS = { ko: 46, en: 70 };
 // A window that covered the whole app behind it would hide that app's offers from accessibility.
 const MAX_HEIGHT_FRACTION = 0.62;
-const DIVIDER = createBox({ width: "fill", height: 1, background: overlayColors.divider });
 const GUIDANCE_ICON = createIcon({ iconName: "navigation", size: ICON_SIZE, color: colors.accent });
 
 function createLegPill(label, leg, width) {

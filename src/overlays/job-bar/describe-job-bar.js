@@ -8,6 +8,7 @@ import {
   createIcon,
   createRow,
   createText,
+  DIVIDER,
   SURFACE
 } from "@/overlays/elements";
 import { clamp, convertFractionToY, getSafeArea } from "@/overlays/screen-area";
@@ -56,7 +57,7 @@ function createStopRow(stop, width, t) {
 }
 
 function createUndoRow(t) {
-  const row = { width: "fill", height: UNDO_ROW_HEIGHT, padding: [0, 4, 0, spacing.md], gap: 6 };
+  const row = { width: "fill", weight: 1, padding: [0, 4, 0, spacing.md], gap: 6 };
   return createRow(row, [
     createIcon({ iconName: "circle-check", size: 20, color: colors.success }),
     createCaption(t("overlays:jobBar.finished"), { fontSize: 15, maxLines: 2, weight: 1 }),
@@ -83,6 +84,7 @@ export function describeJobBar({ stop, canUndo, fraction }, { stickerPositions, 
   const width = clamp(span.width, MIN_WIDTH, MAX_WIDTH);
   const root = createColumn({ ...SURFACE, width, height }, [
     canUndo && createUndoRow(t),
+    canUndo && stop && DIVIDER,
     stop && createStopRow(stop, width, t)
   ]);
   return { id: "job-bar", x: span.x + (span.width - width) / 2, y, isDraggable: true, root };

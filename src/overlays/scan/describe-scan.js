@@ -1,34 +1,39 @@
 import { colors, radii, spacing, tones } from "@/design/tokens";
 import { createFittedText, createRow, overlayColors } from "@/overlays/elements";
-import { layOutHighlights } from "@/overlays/scan/highlight-layout";
+import { layOutHighlights, TOUCH_PADDING } from "@/overlays/scan/highlight-layout";
 import { createScanSheet, SHEET_CONTENT_HEIGHTS } from "@/overlays/scan/scan-sheet";
 import { getSafeArea } from "@/overlays/screen-area";
 
 const MAX_SHEET_WIDTH = 480;
 
 function createHighlight({ index, x, y, width, height }, address, isSelected) {
-  const fields = {
+  const card = {
+    width: "fill",
+    height: "fill",
+    padding: [0, spacing.sm, 0, spacing.sm],
+    background: colors.white,
+    cornerRadius: radii.sm,
+    borderWidth: isSelected ? 4 : 2,
+    borderColor: isSelected ? colors.accent : tones.info.border
+  };
+  const label = createFittedText(address.text, {
+    availableWidth: width - 2 * spacing.sm,
+    fontSize: 17,
+    minFontSize: 14,
+    color: colors.textOnAccent,
+    weight: 1
+  });
+  const touchTarget = {
     left: x,
     top: y,
     width,
     height,
-    padding: [0, spacing.sm, 0, spacing.sm],
-    background: colors.white,
+    padding: [TOUCH_PADDING, 0, TOUCH_PADDING, 0],
     cornerRadius: radii.sm,
-    borderWidth: isSelected ? 5 : 2,
-    borderColor: isSelected ? colors.accent : tones.info.border,
     pressId: `select:${index}`,
     accessibilityLabel: address.text
   };
-  return createRow(fields, [
-    createFittedText(address.text, {
-      availableWidth: width - 2 * spacing.sm,
-      fontSize: 17,
-      minFontSize: 15,
-      color: colors.textOnAccent,
-      weight: 1
-    })
-  ]);
+  return createRow(touchTarget, [createRow(card, [label])]);
 }
 
 function getSheetStep({ candidates, selectedIndex }) {

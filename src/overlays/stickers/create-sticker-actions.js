@@ -15,12 +15,18 @@ export function createStickerActions(runtime, parts) {
     return dispatch.toggleDispatch(DISPATCH_APPS_BY_KIND[kind]);
   }
 
+  /** The panel would half cover a notice that is already on screen. */
+  function openHistory() {
+    runtime.notices.dismissNotice();
+    panel.showPanel({ type: "history" });
+  }
+
   const actionsByKind = {
     switch: appToggle.toggleApps,
     scan: scan.startScan,
     baemin_toggle: toggleDispatch,
     coupang_toggle: toggleDispatch,
-    history: () => panel.showPanel({ type: "history" }),
+    history: openHistory,
     volume: volume.togglePanel,
     app: openApp
   };

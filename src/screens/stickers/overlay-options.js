@@ -28,8 +28,8 @@ export function OverlayOptions() {
         <SwitchRow
           icon={PanelBottom}
           tone={isJobBarEnabled ? "info" : "neutral"}
-          title={t("stickers:jobBar.title")}
-          subtitle={t("stickers:jobBar.description")}
+          title={t("settings:jobBar.title")}
+          subtitle={t("settings:jobBar.description")}
           isOn={isJobBarEnabled}
           onChange={(isOn) => settings.updateSettings({ isJobBarEnabled: isOn })}
         />

@@ -9,12 +9,23 @@ import { STICKER_SIZE } from "@/overlays/stickers/sticker-layout";
 import { ICONS_BY_KIND } from "@/screens/stickers/sticker-icons";
 
 /** @param {{ appearance: object }} props `appearance` is a `getStickerAppearance` result. */
-export function StickerDisc({ kind, appearance }) {
+export function StickerDisc({ kind, appearance, size }) {
   const { background, borderColor, color, iconName, iconUri, imageOpacity } = appearance;
   const { text, textSize, statusText, statusColor } = appearance;
   const isGradient = Array.isArray(background);
+  const frameStyle = {
+    margin: (size - STICKER_SIZE) / 2,
+    transform: [{ scale: size / STICKER_SIZE }]
+  };
   return (
-    <View style={[styles.disc, { borderColor }, !isGradient && { backgroundColor: background }]}>
+    <View
+      style={[
+        styles.disc,
+        frameStyle,
+        { borderColor },
+        !isGradient && { backgroundColor: background }
+      ]}
+    >
       {isGradient && (
         <GradientFill colors={background} direction="diagonal" borderRadius={radii.pill} />
       )}

@@ -1,15 +1,33 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
-import { spacing } from "@/design/tokens";
+import { sizes, spacing } from "@/design/tokens";
 import { isSuspended } from "@/overlays/is-suspended";
-import { getStickerTitle, selectVisibleStickers } from "@/overlays/stickers/sticker";
+import { clamp } from "@/overlays/screen-area";
+import {
+  DEFAULT_STICKERS,
+  getStickerTitle,
+  selectVisibleStickers
+} from "@/overlays/stickers/sticker";
 import { getStickerAppearance } from "@/overlays/stickers/sticker-appearance";
+import { STICKER_SIZE } from "@/overlays/stickers/sticker-layout";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
 import { StickerDisc } from "@/screens/stickers/sticker-disc";
+
+const DISC_GAP = spacing.xxs;
+const MIN_DISC_SIZE = 44;
+
+/** The built-in stickers fit on one line where they stay legible; further ones wrap. */
+function useDiscSize() {
+  const cardWidth =
+    Math.min(useWindowDimensions().width, sizes.contentMaxWidth) - 2 * sizes.screenMargin;
+  const lineWidth = cardWidth - 2 * (spacing.md + 1);
+  const fittingSize = Math.floor((lineWidth + DISC_GAP) / DEFAULT_STICKERS.length) - DISC_GAP;
+  return clamp(fittingSize, MIN_DISC_SIZE, STICKER_SIZE);
+}
 
 function selectHint({ isEmpty, isGreyedOut, isAssistantEnabled, phoneMode }) {
   if (isEmpty) return "empty";
@@ -24,6 +42,7 @@ export function StickerPreview({ stickers }) {
   const { isAssistantEnabled, phoneMode } = useFeatureState("settings");
   const isGreyedOut = useFeatureState("deviceStatus", () => isSuspended(runtime));
   const dispatchStates = useStore(runtime.overlays.dispatchStore);
+  const discSize = useDiscSize();
   const visibleStickers = selectVisibleStickers(stickers, phoneMode);
   const isEmpty = visibleStickers.length === 0;
   const hint = selectHint({ isEmpty, isGreyedOut, isAssistantEnabled, phoneMode });
@@ -31,29 +50,28 @@ export function StickerPreview({ stickers }) {
   const context = { dispatchStates, isSuspended: isGreyedOut, t };
   return (
     <Card style={styles.card}>
-      <AppText variant="caption" color="textMuted" style={styles.inset}>
+      <AppText variant="caption" color="textMuted">
         {t("stickers:preview.title")}
       </AppText>
       {!isEmpty && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <View
-            accessible
-            role="img"
-            aria-label={t("stickers:preview.label", { titles })}
-            style={[styles.discs, styles.inset]}
-          >
-            {visibleStickers.map((sticker) => (
-              <StickerDisc
-                key={sticker.id}
-                kind={sticker.kind}
-                appearance={getStickerAppearance(sticker, context)}
-              />
-            ))}
-          </View>
-        </ScrollView>
+        <View
+          accessible
+          role="img"
+          aria-label={t("stickers:preview.label", { titles })}
+          style={styles.discs}
+        >
+          {visibleStickers.map((sticker) => (
+            <StickerDisc
+              key={sticker.id}
+              kind={sticker.kind}
+              appearance={getStickerAppearance(sticker, context)}
+              size={discSize}
+            />
+          ))}
+        </View>
       )}
       {hint && (
-        <AppText variant="caption" color="textSecondary" style={styles.inset}>
+        <AppText variant="caption" color="textSecondary">
           {t(`stickers:preview.${hint}`)}
         </AppText>
       )}
@@ -62,7 +80,6 @@ export function StickerPreview({ stickers }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingHorizontal: 0, paddingTop: spacing.sm },
-  inset: { paddingHorizontal: spacing.md },
-  discs: { flexDirection: "row", gap: 6 }
+  card: { gap: spacing.xs, paddingTop: spacing.sm },
+  discs: { flexDirection: "row", flexWrap: "wrap", gap: DISC_GAP }
 });

@@ -3,6 +3,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { MAX_APP_STICKER_COUNT } from "@/overlays/stickers/sticker";
 
 import { listOverlayIds } from "../../../../dev/testing/overlay-queries";
+import { pressControl } from "../../../../dev/testing/press-control";
 import { performAndRender, renderApp } from "../../../../dev/testing/render-app";
 import { startTestPhone } from "../../../../dev/testing/start-test-phone";
 
@@ -16,17 +17,13 @@ async function renderStickers({ apps = [], ...options } = {}) {
   return phone;
 }
 
-function press(phone, name, role = "button") {
-  return performAndRender(phone, () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 function getPreviewLabel() {
   return screen.getByLabelText(/^미리보기:/).props["aria-label"];
 }
 
 test("a switch removes the sticker from the preview and from other apps", async () => {
   const phone = await renderStickers();
-  await press(phone, "주소 스캔", "switch");
+  await pressControl(phone, "주소 스캔", "switch");
   await performAndRender(phone, () => phone.simulator.openApp("messenger"));
 
   expect(getPreviewLabel()).not.toContain("주소 스캔");
@@ -36,9 +33,9 @@ test("a switch removes the sticker from the preview and from other apps", async 
 
 test("buttons reorder the stickers without dragging", async () => {
   const phone = await renderStickers();
-  await press(phone, "순서 바꾸기");
-  await press(phone, "앱 전환 아래로");
-  await press(phone, "앱 전환 아래로");
+  await pressControl(phone, "순서 바꾸기");
+  await pressControl(phone, "앱 전환 아래로");
+  await pressControl(phone, "앱 전환 아래로");
 
   expect(getPreviewLabel()).toMatch(/^미리보기: 주소 스캔, 배민 배차, 앱 전환,/);
   expect(screen.getByRole("button", { name: "주소 스캔 위로" })).toBeDisabled();
@@ -46,16 +43,16 @@ test("buttons reorder the stickers without dragging", async () => {
 
 test("an app is found by name and added", async () => {
   const phone = await renderStickers();
-  await press(phone, "앱 추가");
+  await pressControl(phone, "앱 추가");
   fireEvent.changeText(screen.getByLabelText("앱 이름으로 찾기"), "음");
-  await press(phone, "음악");
+  await pressControl(phone, "음악");
 
   expect(getPreviewLabel()).toMatch(/음악$/);
 });
 
 test("the picker says when no app matches", async () => {
   const phone = await renderStickers();
-  await press(phone, "앱 추가");
+  await pressControl(phone, "앱 추가");
   await performAndRender(phone, () =>
     fireEvent.changeText(screen.getByLabelText("앱 이름으로 찾기"), "없는 앱")
   );
@@ -68,16 +65,16 @@ test("the picker retries after the apps could not be listed", async () => {
   jest
     .spyOn(phone.runtime.services.device, "listLaunchableApps")
     .mockRejectedValueOnce(new Error());
-  await press(phone, "앱 추가");
+  await pressControl(phone, "앱 추가");
   expect(screen.getByText("앱 목록을 읽지 못했어요")).toBeOnTheScreen();
 
-  await press(phone, "다시 시도");
+  await pressControl(phone, "다시 시도");
   expect(screen.getByLabelText("앱 이름으로 찾기")).toBeOnTheScreen();
 });
 
 test("an app sticker can be removed", async () => {
   const phone = await renderStickers({ apps: [MUSIC_APP] });
-  await press(phone, "음악 스티커 빼기");
+  await pressControl(phone, "음악 스티커 빼기");
 
   expect(screen.queryByText("음악")).toBeNull();
 });
@@ -115,7 +112,7 @@ test("dragged positions can be reset", async () => {
   await performAndRender(phone, () =>
     overlays.setStickerAnchor("scan", { edge: "left", fraction: 0 })
   );
-  await press(phone, /^처음 위치로/);
+  await pressControl(phone, /^처음 위치로/);
 
   expect(overlays.store.getState().stickers.filter(({ anchor }) => anchor)).toEqual([]);
 });
