@@ -70,6 +70,7 @@ export const ledger = {
   year: {
     net: "Estimated net for the year",
     showMonth: "{{month}} summary",
+    monthNet: "Net {{amount}}",
     bestMonth: "Best month",
     monthlyAverage: "Monthly average",
     recordedMonths_one: "Over {{count}} recorded month",

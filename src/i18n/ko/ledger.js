@@ -39,7 +39,7 @@ export const ledger = {
   },
   unreadable: {
     title: "{{month}} 내역을 읽지 못했어요",
-    body: "기록을 덮어쓰지 않도록 이 달은 잠가 두었어요. 다른 달은 그대로 쓸 수 있어요.",
+    body: "기록을 덮어쓰지 않도록 이 달은 잠가 두었어요.\n다른 달은 그대로 쓸 수 있어요.",
     clear: "이 달 새로 시작하기",
     clearTitle: "{{month}}을 새로 시작할까요?",
     clearMessage: "이 달이 빈 상태가 돼요. 백업 파일이 있으면 그다음에 복원해 주세요.",
@@ -67,6 +67,7 @@ export const ledger = {
   year: {
     net: "연간 예상 순수익",
     showMonth: "{{month}} 요약 보기",
+    monthNet: "순수익 {{amount}}",
     bestMonth: "가장 많이 번 달",
     monthlyAverage: "월평균",
     recordedMonths_other: "기록한 {{count}}개월 기준",

@@ -36,9 +36,12 @@ export function MonthlyBars({ months, selectedMonth, onSelect }) {
             <View style={styles.plot}>
               <Bar layout={bars[index]} isLoss={net < 0} isSelected={isSelected} />
               {isSelected && (
-                <View style={[styles.label, getLabelPosition(bars, index)]}>
-                  <Pill label={formatCompactAmount(net)} tone={net < 0 ? "danger" : "info"} />
-                </View>
+                <>
+                  <View style={[styles.stem, { height: Math.max(0, bars[index].top) }]} />
+                  <View style={[styles.label, getLabelAlignment(index, bars.length)]}>
+                    <Pill label={formatCompactAmount(net)} tone={net < 0 ? "danger" : "info"} />
+                  </View>
+                </>
               )}
             </View>
             <AppText
@@ -56,13 +59,11 @@ export function MonthlyBars({ months, selectedMonth, onSelect }) {
   );
 }
 
-/** Above the neighbouring bars too, and inside the chart at either end. */
-function getLabelPosition(bars, index) {
-  const nearbyBars = bars.slice(Math.max(0, index - 1), index + 2);
-  const top = Math.min(...nearbyBars.map((bar) => bar.top)) - LABEL_OFFSET;
-  if (index === 0) return { top, left: -spacing.xs, alignItems: "flex-start" };
-  if (index === bars.length - 1) return { top, right: -spacing.xs, alignItems: "flex-end" };
-  return { top, left: "50%", marginLeft: -LABEL_WIDTH / 2, alignItems: "center" };
+/** Centred over its bar, but inside the chart at either end. */
+function getLabelAlignment(index, barCount) {
+  if (index === 0) return { left: -spacing.xs, alignItems: "flex-start" };
+  if (index === barCount - 1) return { right: -spacing.xs, alignItems: "flex-end" };
+  return { left: "50%", marginLeft: -LABEL_WIDTH / 2, alignItems: "center" };
 }
 
 function Bar({ layout, isLoss, isSelected }) {
@@ -88,5 +89,11 @@ const styles = StyleSheet.create({
     borderRadius: BAR_RADIUS,
     backgroundColor: colors.borderStrong
   },
-  label: { position: "absolute", width: LABEL_WIDTH, pointerEvents: "none" }
+  stem: {
+    alignSelf: "center",
+    width: 1,
+    marginTop: -spacing.xxs,
+    backgroundColor: colors.textMuted
+  },
+  label: { position: "absolute", top: -LABEL_OFFSET, width: LABEL_WIDTH, pointerEvents: "none" }
 });

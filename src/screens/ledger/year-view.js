@@ -43,7 +43,7 @@ export function YearView({ date, entriesByMonth, onSelectMonth, onShowSummary })
           icon={CalendarDays}
           tone="info"
           title={t("ledger:year.showMonth", { month: formatPeriod(date, "monthName") })}
-          subtitle={`${t("ledger:summary.net")} ${formatWon(selectedMonth.net)}`}
+          subtitle={t("ledger:year.monthNet", { amount: formatWon(selectedMonth.net) })}
           onPress={onShowSummary}
         />
         {bestMonth && (

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/list-card";
 import { ListRow } from "@/components/list-row";
-import { OptionRow } from "@/components/option-sheet";
+import { OptionRow } from "@/components/option-row";
 import { Section } from "@/components/section";
 import { useFormatters } from "@/i18n/use-formatters";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";

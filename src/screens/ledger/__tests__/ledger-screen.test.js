@@ -94,7 +94,7 @@ it("opens the summary of a tapped month with a loss", async () => {
   await press("Year", "tab");
   await press("Previous year");
   await press("February, −₩12,000");
-  await press("February summary, Estimated net −₩12,000");
+  await press("February summary, Net −₩12,000");
   expect(screen.getByText("Feb 2026")).toBeOnTheScreen();
   expect(screen.getByText("Estimated net")).toBeOnTheScreen();
 });
