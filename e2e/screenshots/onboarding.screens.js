@@ -1,3 +1,5 @@
+import { NAVIGATION_APP_PACKAGES } from "@/guidance/navigation-apps";
+
 import { captureState } from "../support/capture-state";
 import { pressRow } from "../support/job-actions";
 
@@ -29,9 +31,9 @@ captureStep("overlay", "permissions", {
   state: { accessibility: "connected" }
 });
 captureStep("navigation", "navigation");
-captureStep("navigation-not-installed", "navigation", {}, (phone) =>
-  phone.simulate("setAppInstalled", "kakaonavi", false)
-);
+captureStep("navigation-not-installed", "navigation", {
+  state: { installedPackages: NAVIGATION_APP_PACKAGES.tmap }
+});
 captureStep("phone-mode", "phone-mode", {}, ({ page, t }) =>
   page.getByRole("radio", { name: t("settings:phoneMode.option.dual_delivery.label") }).click()
 );

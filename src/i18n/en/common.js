@@ -21,7 +21,6 @@ export const common = {
     retry: "Try again",
     save: "Save"
   },
-  on: "On",
   off: "Off",
   premium: "Premium",
   loading: "Loading",

@@ -16,7 +16,6 @@ export const common = {
     retry: "다시 시도",
     save: "저장"
   },
-  on: "켜짐",
   off: "꺼짐",
   premium: "프리미엄",
   loading: "불러오고 있어요",
@@ -27,7 +26,7 @@ export const common = {
     fix: "해결",
     accessibility: { title: "접근성 권한이 꺼졌어요", body: "자동 길안내가 멈춘 상태예요" },
     connection: { title: "접근성 연결이 끊겼어요", body: "권한을 껐다가 다시 켜 주세요" },
-    overlay: { title: "다른 앱 위에 표시가 꺼졌어요", body: "내비와 스티커를 띄울 수 없어요" },
+    overlay: { title: "표시 권한이 꺼졌어요", body: "다른 앱 위에 띄울 수 없어요" },
     location: { title: "위치 권한이 꺼졌어요", body: "도착 확인이 멈춘 상태예요" }
   },
   renderError: {

@@ -14,7 +14,7 @@ describe("the banner", () => {
   test.each([
     [{ accessibility: "off" }, "접근성 권한이 꺼졌어요"],
     [{ accessibility: "disconnected" }, "접근성 연결이 끊겼어요"],
-    [{ canDrawOverlays: false }, "다른 앱 위에 표시가 꺼졌어요"],
+    [{ canDrawOverlays: false }, "표시 권한이 꺼졌어요"],
     [{ locationPermission: "denied" }, "위치 권한이 꺼졌어요"]
   ])("names the missing permission in %j", async (state, expectedTitle) => {
     await renderPhone("/", { state });
