@@ -3,7 +3,7 @@ export const account = {
     title: "Sign in",
     heading: {
       signedOut: "Sign in with your\nGoogle account",
-      expired: "Please\nsign in again",
+      expired: "Sign in again\nto continue",
       signedIn: "You're signed in"
     },
     body: {
@@ -14,7 +14,7 @@ export const account = {
     benefits: {
       twoPhones: { title: "Pair two phones", body: "One account links both phones" },
       premium: { title: "Keep Premium", body: "It follows you to a new phone" },
-      privacy: { title: "No name or email stored", body: "Only a number for your account" }
+      privacy: { title: "No name or email stored", body: "Just an ID and the phone's name" }
     },
     action: "Sign in with Google",
     inProgress: "Signing in",
@@ -40,8 +40,8 @@ export const account = {
     unlimited: "No end date",
     features: {
       autoAccept: { title: "Auto-accept", body: "Takes offers in your fee range" },
-      twoPhones: { title: "Two phones", body: "Offers on one, guidance on the other" },
-      routeSort: { title: "Sort shortest", body: "Puts your stops in nearest order" }
+      twoPhones: { title: "Two phones", body: "Navigate on a second phone" },
+      routeSort: { title: "Sort shortest", body: "Orders stops by distance" }
     },
     freeNote: "Automatic guidance, stickers and the ledger stay free.",
     expiredNote: "Your settings and records are kept, ready for when you renew.",

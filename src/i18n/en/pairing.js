@@ -4,7 +4,7 @@ export const pairing = {
   thisPhone: "This phone",
   facts: {
     account: { title: "One Google account", body: "Sign in on both phones" },
-    encryption: { title: "Addresses are encrypted", body: "Only your paired phone reads them" }
+    encryption: { title: "Addresses are encrypted", body: "Only your phones read them" }
   },
   requirement: {
     heading: "Offers on one phone,\nguidance on the other",
@@ -14,6 +14,7 @@ export const pairing = {
   code: {
     heading: "Enter this code on\nthe navigation phone",
     expiredHeading: "This code has expired\nGet a new one",
+    failedHeading: "Couldn't get\na pairing code",
     label: "Pairing code {{digits}}",
     loading: "Getting a code",
     remaining: "{{time}} left",
@@ -34,17 +35,19 @@ export const pairing = {
   failure: {
     wrongCode: { title: "Wrong or expired code", body: "Check the code on the delivery phone." },
     differentAccount: {
-      title: "The phones use different accounts",
-      body: "Sign in to the same Google account on both."
+      title: "The accounts are different",
+      body: "Use one Google account on both."
     },
     offline: { title: "Couldn't reach the server", body: "Check your connection and try again." },
     failed: { title: "That didn't work", body: "Please try again in a moment." }
   },
   paired: {
     heading: "Paired with\n{{name}}",
+    unreachableHeading: "Can't reach\n{{name}}",
+    openHome: "Go to Home",
     explanation: {
-      delivery: "Accept an offer and the other phone guides",
-      nav: "It guides when the other phone accepts"
+      delivery: "Accepted offers open on that phone",
+      nav: "Offers accepted there open here"
     },
     unused: "The phones aren't working together now",
     resume: "Use two phones",
@@ -84,10 +87,10 @@ export const pairing = {
     pairedWith: "Paired with {{name}}"
   },
   transfer: {
-    queued: { title: "Queued", body: "Goes to {{name}} once connected" },
-    sent: { title: "Sent", body: "Waiting for {{name}} to receive it" },
-    delivered: { title: "Delivered", body: "{{name}} received it" },
-    expired: { title: "Not delivered", body: "Dropped after 30 minutes" },
+    queued: { title: "Address queued", body: "To be sent to {{name}}" },
+    sent: { title: "Address sent", body: "Waiting for {{name}}" },
+    delivered: { title: "Address delivered", body: "{{name}} received it" },
+    expired: { title: "Address not delivered", body: "Dropped after 30 minutes" },
     guideHere: "Guide on this phone",
     signInTitle: "Please sign in again",
     signInBody: "Until then, guidance opens on this phone.",

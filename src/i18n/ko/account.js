@@ -3,18 +3,18 @@ export const account = {
     title: "로그인",
     heading: {
       signedOut: "Google 계정으로\n곧장 로그인하세요",
-      expired: "다시\n로그인해 주세요",
+      expired: "로그인이 풀렸어요\n다시 로그인해 주세요",
       signedIn: "로그인했어요"
     },
     body: {
       signedOut: "기본 길안내와 가계부는\n로그인 없이도 쓸 수 있어요.",
-      expired: "로그인이 풀렸어요. 기록과 보내지 못한\n주소는 그대로 있어요.",
+      expired: "배달 기록과 아직 보내지 못한\n주소는 그대로 있어요.",
       signedIn: "폰 두 대로 쓰려면 다른 폰에서도\n같은 계정으로 로그인해 주세요."
     },
     benefits: {
       twoPhones: { title: "폰 두 대 연결", body: "같은 계정으로 내비 폰을 연결해요" },
       premium: { title: "프리미엄 이용", body: "폰을 바꿔도 그대로 이어져요" },
-      privacy: { title: "이름과 이메일은 저장 안 해요", body: "계정을 구별하는 번호만 보관해요" }
+      privacy: { title: "이름과 이메일은 저장 안 해요", body: "계정 번호와 폰 이름으로 구별해요" }
     },
     action: "Google로 로그인",
     inProgress: "로그인하고 있어요",
@@ -43,12 +43,12 @@ export const account = {
     endedOn: "{{date}}에 끝남",
     unlimited: "기간 제한 없음",
     features: {
-      autoAccept: { title: "자동 수락", body: "원하는 금액의 배차만 바로 받아요" },
+      autoAccept: { title: "자동 수락", body: "원하는 금액만 바로 받아요" },
       twoPhones: { title: "폰 두 대로 쓰기", body: "배차는 배달 폰, 길안내는 내비 폰" },
       routeSort: { title: "최단 정렬", body: "여러 곳을 가까운 순서로 정리해요" }
     },
     freeNote: "자동 길안내, 스티커, 가계부는 계속 무료예요.",
-    expiredNote: "설정과 기록은 그대로 있어요. 다시 시작하면 바로 이어서 쓸 수 있어요.",
+    expiredNote: "설정과 기록은 그대로 있어요.\n다시 시작하면 바로 이어서 쓸 수 있어요.",
     storeAction: {
       free: "Google Play에서 보기",
       active: "Google Play에서 관리",

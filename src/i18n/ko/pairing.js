@@ -14,6 +14,7 @@ export const pairing = {
   code: {
     heading: "내비 폰에\n이 번호를 입력하세요",
     expiredHeading: "번호가 만료됐어요\n새 번호를 받으세요",
+    failedHeading: "연결 번호를\n받지 못했어요",
     label: "연결 번호 {{digits}}",
     loading: "번호를 받고 있어요",
     remaining: "{{time}} 남음",
@@ -44,6 +45,8 @@ export const pairing = {
   },
   paired: {
     heading: "{{name}}에\n연결됐어요",
+    unreachableHeading: "{{name}}에\n지금은 닿지 않아요",
+    openHome: "홈으로 가기",
     explanation: {
       delivery: "배차를 수락하면 내비 폰에서 길안내가 열려요",
       nav: "배달 폰에서 수락하면 여기서 길안내가 열려요"
@@ -51,7 +54,7 @@ export const pairing = {
     unused: "지금은 두 폰을 함께 쓰지 않아요",
     resume: "폰 두 대로 쓰기 켜기",
     replace: "다른 폰과 연결",
-    replaceNote: "새 폰을 연결하면 지금 연결({{name}})은 끊겨요.",
+    replaceNote: "새 폰을 연결하면\n{{name}} 연결은 끊겨요.",
     unpair: "연결 끊기",
     unpairTitle: "연결을 끊을까요?",
     unpairMessage: "{{name}}에서도 연결이 끊겨요. 길안내는 배차를 받은 폰에서 열려요."
@@ -71,11 +74,11 @@ export const pairing = {
     partnerOffline: {
       delivery: {
         title: "내비 폰이 응답하지 않아요",
-        body: "내비 폰의 인터넷과 곧장 운행 스위치를 확인해 주세요."
+        body: "그 폰의 인터넷과 운행 스위치를 확인해 주세요."
       },
       nav: {
         title: "배달 폰이 응답하지 않아요",
-        body: "배달 폰의 인터넷과 곧장 운행 스위치를 확인해 주세요."
+        body: "그 폰의 인터넷과 운행 스위치를 확인해 주세요."
       }
     }
   },
@@ -86,7 +89,7 @@ export const pairing = {
   },
   transfer: {
     queued: { title: "전송 대기 중", body: "연결되면 {{name}}에 바로 보내요" },
-    sent: { title: "보냈어요", body: "{{name}}에서 받기를 기다려요" },
+    sent: { title: "주소를 보냈어요", body: "{{name}}에서 받기를 기다려요" },
     delivered: { title: "내비 폰이 받았어요", body: "{{name}}에 전송 완료" },
     expired: { title: "내비 폰에 보내지 못했어요", body: "30분이 지나 전송을 취소했어요" },
     guideHere: "이 폰에서 길안내 열기",

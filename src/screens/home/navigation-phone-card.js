@@ -46,13 +46,12 @@ export function NavigationPhoneCard() {
 
   if (received && !path) return <ReceivedStopCard {...received} />;
   return (
-    <Card>
+    <Card style={styles.idleCard}>
       <EmptyState
         icon={icon}
         tone={tone}
         title={t(`pairing:navigationPhone.${stateName}.title`)}
         body={t(`pairing:navigationPhone.${stateName}.body`)}
-        style={!path && styles.idle}
       >
         {path && (
           <Button
@@ -101,7 +100,7 @@ function ReceivedStopCard({ stop, receivedAt }) {
 }
 
 const styles = StyleSheet.create({
-  idle: { paddingBottom: spacing.sm },
+  idleCard: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.lg },
   stopCard: { gap: spacing.md },
   stopHeader: {
     flexDirection: "row",

@@ -31,12 +31,12 @@ export function CodeCell({ index, isFocused, isInvalid, isDimmed, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignSelf: "stretch", gap: 6 },
+  row: { flexDirection: "row", width: "100%", maxWidth: 380, gap: 6 },
   cell: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    height: 70,
+    aspectRatio: 0.74,
     padding: 0,
     overflow: "hidden",
     borderRadius: radii.md

@@ -46,6 +46,11 @@ export function CodeDisplay({ header, children }) {
   const isExpired = digits.length > 0 && remainingTime === null;
   const isValid = digits.length > 0 && !isExpired;
 
+  function getHeading() {
+    if (isExpired) return t("pairing:code.expiredHeading");
+    return failure && !isValid ? t("pairing:code.failedHeading") : t("pairing:code.heading");
+  }
+
   const footer = (
     <Button
       label={t("pairing:code.renew")}
@@ -59,10 +64,7 @@ export function CodeDisplay({ header, children }) {
   return (
     <Screen header={header} footer={footer} hasPermissionBanner={false}>
       {children}
-      <PairingHero
-        heading={isExpired ? t("pairing:code.expiredHeading") : t("pairing:code.heading")}
-        phoneTones={{ delivery: "info" }}
-      >
+      <PairingHero heading={getHeading()} phoneTones={{ delivery: "info" }}>
         <View
           accessible={isValid}
           role={isValid ? "img" : undefined}

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Navigation from "lucide-react-native/icons/navigation";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -25,19 +26,23 @@ export function PairedView({ header, onReplace }) {
   const { t } = useTranslation();
   const { settings } = useRuntime();
   const { partner, role, status, tone } = useLink();
+  const { name } = partner;
+  const isUnreachable = tone === "warning";
   const partnerTone = status === "connected" ? "info" : "neutral";
 
   const footer = (
     <>
-      {status === "unused" && (
+      {status === "unused" ? (
         <Button
           label={t("pairing:paired.resume")}
           onPress={() => settings.updateSettings({ phoneMode: getPhoneModeFor(partner) })}
         />
+      ) : (
+        <Button label={t("pairing:paired.openHome")} onPress={() => router.dismissTo("/")} />
       )}
       <ButtonRow>
         <Button label={t("pairing:paired.replace")} variant="secondary" onPress={onReplace} />
-        <UnpairButton partnerName={partner.name} />
+        <UnpairButton partnerName={name} />
       </ButtonRow>
     </>
   );
@@ -45,16 +50,22 @@ export function PairedView({ header, onReplace }) {
   return (
     <Screen header={header} footer={footer} hasPermissionBanner={false}>
       <PairingHero
-        heading={t("pairing:paired.heading", { name: partner.name })}
+        heading={
+          isUnreachable
+            ? t("pairing:paired.unreachableHeading", { name })
+            : t("pairing:paired.heading", { name })
+        }
         phoneTones={{ [role]: "info", [partner.role]: partnerTone }}
         linkTone={tone}
         linkIcon={STATUS_ICONS[status]}
       >
-        <AppText color="textSecondary" align="center">
-          {status === "unused"
-            ? t("pairing:paired.unused")
-            : t(`pairing:paired.explanation.${role}`)}
-        </AppText>
+        {!isUnreachable && (
+          <AppText color="textSecondary" align="center">
+            {status === "unused"
+              ? t("pairing:paired.unused")
+              : t(`pairing:paired.explanation.${role}`)}
+          </AppText>
+        )}
       </PairingHero>
       <LinkWarning />
       <ListCard>
@@ -66,7 +77,7 @@ export function PairedView({ header, onReplace }) {
         <ListRow
           icon={ROLE_ICONS[partner.role]}
           tone={partnerTone}
-          title={partner.name}
+          title={name}
           subtitle={t(`pairing:role.${partner.role}`)}
           pill={{ label: t(`pairing:link.${status}`), tone }}
         />

@@ -45,7 +45,7 @@ export function PairingHero({ heading, phoneTones, linkTone = "premium", linkIco
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: "center", gap: spacing.lg, paddingTop: 36, paddingBottom: spacing.md },
+  hero: { alignItems: "center", gap: spacing.lg, paddingTop: 44, paddingBottom: spacing.md },
   shortHero: { gap: spacing.sm, paddingTop: spacing.xxs, paddingBottom: spacing.xxs },
   phones: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   link: { flexDirection: "row", alignItems: "center", gap: 5 },

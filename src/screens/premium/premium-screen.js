@@ -15,6 +15,7 @@ import { ListRow } from "@/components/list-row";
 import { Pill } from "@/components/pill";
 import { Screen } from "@/components/screen";
 import { spacing } from "@/design/tokens";
+import { useFeatureState } from "@/runtime/runtime-context";
 import { PremiumActions } from "@/screens/premium/premium-actions";
 import { usePlan } from "@/screens/premium/use-plan";
 
@@ -33,6 +34,7 @@ const PLAN_PILLS = {
 export function PremiumScreen() {
   const { t } = useTranslation();
   const { plan, period } = usePlan();
+  const isPlanKnown = useFeatureState("account", (state) => state.entitlement !== null);
 
   return (
     <Screen
@@ -45,7 +47,9 @@ export function PremiumScreen() {
         <AppText role="heading" variant="title" align="center">
           {t(`account:premium.heading.${plan}`)}
         </AppText>
-        <Pill {...PLAN_PILLS[plan]} label={period ?? t("account:premium.status.free")} />
+        {isPlanKnown && (
+          <Pill {...PLAN_PILLS[plan]} label={period ?? t("account:premium.status.free")} />
+        )}
       </View>
       <ListCard isHighlighted>
         {FEATURES.map(({ name, icon, tone, path }) => (
@@ -67,5 +71,11 @@ export function PremiumScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: "center", gap: spacing.md, paddingTop: spacing.xl, paddingBottom: spacing.md }
+  hero: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.md,
+    paddingBottom: spacing.xs
+  }
 });

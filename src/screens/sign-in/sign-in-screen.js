@@ -107,6 +107,6 @@ function SignInActions({ isSignedIn }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: spacing.md },
+  hero: { flexGrow: 1, justifyContent: "center", gap: spacing.sm, paddingBottom: spacing.xs },
   mark: { marginBottom: spacing.xs, boxShadow: shadows.primary }
 });

@@ -117,6 +117,15 @@ describe("Pairing", () => {
     expect(screen.getByLabelText("6-digit pairing code")).toBeEnabled();
   });
 
+  test("leads Home once the phones are paired", async () => {
+    const { nav } = await startPairedPhones({ state });
+    await renderApp(nav, "/pairing");
+
+    await pressControl(nav, "Go to Home");
+
+    expect(screen.getByText("Waiting for the delivery phone")).toBeOnTheScreen();
+  });
+
   test("unpairs after a confirmation", async () => {
     const { delivery, nav } = await startPairedPhones({ state });
     await renderApp(nav, "/pairing");
@@ -138,7 +147,7 @@ describe("Home", () => {
     const [order] = await delivery.acceptOffer("baemin");
     await delivery.perform(() => delivery.simulator.openApp("gotjang"));
     await renderApp(delivery);
-    expect(screen.getByText("Sent")).toBeOnTheScreen();
+    expect(screen.getByText("Address sent")).toBeOnTheScreen();
     expect(screen.getByText("Navigation phone not connected")).toBeOnTheScreen();
 
     await pressControl(delivery, "Guide on this phone");
