@@ -44,7 +44,7 @@ export const route = {
     online_one: "{{count}} unplaced stop opens by its address",
     online_other: "{{count}} unplaced stops open by their address"
   },
-  suggestion: { message: "Another order saves {{distance}} in a straight line", apply: "Use it" },
+  suggestion: { message: "Reorder to save {{distance}} straight-line", apply: "Use it" },
   action: {
     sort: "Sort shortest",
     start: "Start",

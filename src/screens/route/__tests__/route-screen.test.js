@@ -87,7 +87,7 @@ test("the navigation phone points to the delivery phone", async () => {
 test("the suggestion names the distance saved and applies in one tap", async () => {
   const phone = await renderRoute();
   await pressControl(phone, "Sort shortest");
-  expect(screen.getByText("Another order saves 1.1 km in a straight line")).toBeOnTheScreen();
+  expect(screen.getByText("Reorder to save 1.1 km straight-line")).toBeOnTheScreen();
 
   await pressControl(phone, "Use it");
 
