@@ -14,13 +14,14 @@ import (
 	"github.com/caarlos0/env/v11"
 )
 
-const usage = `Usage:
+const usage = `usage:
   gotjang serve
   gotjang migrate
   gotjang import-addresses <directory>
   gotjang set-entitlement <account ID | Google subject> <YYYY-MM-DD | RFC 3339 time | none>
 
-Every command reads DATABASE_URL. serve also needs SERVER_SECRET and GOOGLE_CLIENT_ID.`
+required environment:
+  DATABASE_URL; for serve, also SERVER_SECRET and GOOGLE_CLIENT_ID`
 
 var errUsage = errors.New(usage)
 

@@ -122,13 +122,13 @@ func requireCloseCode(t *testing.T, socket apiclient.Socket, expectedCode int) {
 	require.Equal(t, expectedCode, closeError.Code)
 }
 
-func requireRefusal(t *testing.T, err error, status int, code api.ErrorCode) *apiclient.StatusError {
+func requireRefusal(t *testing.T, err error, status int, code api.ErrorCode) apiclient.StatusError {
 	t.Helper()
 	var refusal *apiclient.StatusError
 	require.ErrorAs(t, err, &refusal)
 	require.Equal(t, status, refusal.Status)
 	require.Equal(t, code, refusal.Body.Code)
-	return refusal
+	return *refusal
 }
 
 func executeSQL(t *testing.T, database *devdb.Temporary, statement string, arguments ...any) {
