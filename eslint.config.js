@@ -29,6 +29,14 @@ module.exports = defineConfig([
     ignores: ["**/__tests__/**"],
     rules: {
       "no-console": "error",
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "router",
+          property: "push",
+          message: "A double tap would open the screen twice. Use router.navigate."
+        }
+      ],
       "no-restricted-imports": [
         "error",
         {

@@ -17,7 +17,7 @@ const BENEFIT_ICONS = { ranges: SlidersHorizontal, certainty: ShieldCheck };
 export function PremiumRequirement({ header }) {
   const { t } = useTranslation();
   const footer = (
-    <Button label={t("autoAccept:premium.action")} onPress={() => router.push("/premium")} />
+    <Button label={t("autoAccept:premium.action")} onPress={() => router.navigate("/premium")} />
   );
   return (
     <Screen header={header} footer={footer}>

@@ -21,7 +21,7 @@ export function AutoAcceptRow() {
     icon: Zap,
     tone: "premium",
     title: t("autoAccept:title"),
-    onPress: () => router.push("/auto-accept")
+    onPress: () => router.navigate("/auto-accept")
   };
 
   function describeRule(app) {

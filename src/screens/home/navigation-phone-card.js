@@ -56,7 +56,7 @@ export function NavigationPhoneCard() {
         {path && (
           <Button
             label={t(`pairing:navigationPhone.${stateName}.action`)}
-            onPress={() => router.push(path)}
+            onPress={() => router.navigate(path)}
           />
         )}
       </EmptyState>

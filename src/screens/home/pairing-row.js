@@ -29,7 +29,7 @@ export function PairingRow() {
       title={t("pairing:title")}
       subtitle={getSubtitle()}
       pill={getPill()}
-      onPress={() => router.push("/pairing")}
+      onPress={() => router.navigate("/pairing")}
     />
   );
 }

@@ -69,7 +69,10 @@ function SignInCallout() {
       tone="warning"
       title={t("pairing:transfer.signInTitle")}
       message={t("pairing:transfer.signInBody")}
-      action={{ label: t("pairing:transfer.signInAction"), onPress: () => router.push("/sign-in") }}
+      action={{
+        label: t("pairing:transfer.signInAction"),
+        onPress: () => router.navigate("/sign-in")
+      }}
     />
   );
 }

@@ -1,7 +1,5 @@
 import { router } from "expo-router";
 
-// `navigate` ignores the second tap of a double tap, where `push` would open two screens.
-
 /** Edits the entry `id`, or without one creates an entry on `date`. */
 export function openEntryEditor({ id, date }) {
   router.navigate({ pathname: "/ledger-entry", params: id ? { id, date } : { date } });

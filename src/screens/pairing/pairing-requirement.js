@@ -19,7 +19,7 @@ export function PairingRequirement({ header, requirement }) {
     <>
       <Button
         label={t(`pairing:requirement.${requirement}.action`)}
-        onPress={() => router.push(REQUIREMENT_PATHS[requirement])}
+        onPress={() => router.navigate(REQUIREMENT_PATHS[requirement])}
       />
       {partner && requirement === "premium" && <UnpairButton partnerName={partner.name} />}
     </>

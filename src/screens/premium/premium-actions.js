@@ -12,7 +12,7 @@ export function PremiumActions({ plan }) {
   const isSignedIn = useFeatureState("account", (state) => state.isSignedIn);
   if (isSignedIn) return <StoreActions plan={plan} />;
   return (
-    <Button label={t("account:premium.signInAction")} onPress={() => router.push("/sign-in")} />
+    <Button label={t("account:premium.signInAction")} onPress={() => router.navigate("/sign-in")} />
   );
 }
 

@@ -92,7 +92,7 @@ function SortButton({ route: { planner, isSorting } }) {
 
   function openPremium() {
     setIsDialogVisible(false);
-    router.push("/premium");
+    router.navigate("/premium");
   }
 
   return (

@@ -27,7 +27,7 @@ export function AccountSection() {
             subtitle={
               isSessionExpired ? t("account:section.expired") : t("account:section.signedOut")
             }
-            onPress={() => router.push("/sign-in")}
+            onPress={() => router.navigate("/sign-in")}
           />
         )}
         <AccountActionRow actionName="signOut" isShown={isSignedIn || isSessionExpired} />

@@ -16,7 +16,7 @@ export function PremiumCard() {
         tone={plan === "expired" ? "warning" : "premium"}
         title={t(`account:premium.status.${plan}`)}
         subtitle={period ?? t("account:premium.pitch")}
-        onPress={() => router.push("/premium")}
+        onPress={() => router.navigate("/premium")}
       />
     </ListCard>
   );

@@ -1,7 +1,7 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { pressControl } from "../../../../dev/testing/press-control";
-import { renderApp } from "../../../../dev/testing/render-app";
+import { performAndRender, renderApp } from "../../../../dev/testing/render-app";
 import { startTestPhone } from "../../../../dev/testing/start-test-phone";
 
 async function renderSettings() {
@@ -49,4 +49,16 @@ test("a two-phone mode opens Pairing", async () => {
   await pressControl(phone, /배달 폰/, "radio");
 
   expect(screen).toHavePathname("/pairing");
+});
+
+test("a double tap on a row opens its screen once", async () => {
+  const phone = await renderSettings();
+  const signInRow = screen.getByRole("button", { name: /^Google.*로그인/ });
+
+  fireEvent.press(signInRow);
+  fireEvent.press(signInRow);
+  await performAndRender(phone);
+  await pressControl(phone, "뒤로");
+
+  expect(screen).toHavePathname("/settings");
 });
