@@ -61,7 +61,9 @@ export function startPreviewPhone() {
     backend,
     state: { ...state, display: measureDisplay() }
   });
-  const deleteSavedPhone = savePhoneOnChange(simulator, clock);
+  // A large data set exceeds the browser's storage quota.
+  const { isSaved = true } = window.gotjangStartOptions ?? {};
+  const deleteSavedPhone = isSaved ? savePhoneOnChange(simulator, clock) : null;
   window.addEventListener("resize", () => simulator.setState({ display: measureDisplay() }));
   followDeepLinks(simulator);
 
@@ -80,7 +82,7 @@ export function startPreviewPhone() {
       phone.restart();
     },
     reinstall() {
-      deleteSavedPhone();
+      deleteSavedPhone?.();
       phone.restart();
     }
   };

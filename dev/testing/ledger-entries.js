@@ -1,3 +1,9 @@
+import { subDays } from "date-fns/subDays";
+
+import { formatDay } from "@/jobs/work-day";
+import { groupEntries } from "@/ledger/entry";
+import { getMonth } from "@/ledger/ledger-dates";
+
 let entryCount = 0;
 
 /** A valid ledger entry with a new ID: manual Baemin income, unless `overrides` differ. */
@@ -32,12 +38,19 @@ export function createDrivingEntry(overrides) {
   return createEntry({ ...defaults, ...overrides });
 }
 
+/** Entries of every type, spread evenly over the `dayCount` days up to `endTime`, newest first. */
+export function createSpreadEntries({ entryCount, dayCount, endTime }) {
+  const factories = [createEntry, createExpense, createEntry, createDrivingEntry];
+  return Array.from({ length: entryCount }, (_, index) => {
+    const date = formatDay(subDays(endTime, Math.floor((index * dayCount) / entryCount)));
+    const note = index % 5 === 0 ? "비 오는 날, 엔진오일 교환" : "";
+    return factories[index % factories.length]({ date, note });
+  });
+}
+
 /** The `storedValues` of a phone whose ledger holds `entries`. */
 export function createStoredLedger(entries) {
-  const storedValues = {};
-  for (const entry of entries)
-    (storedValues[`ledger:${entry.date.slice(0, 7)}`] ??= []).push(entry);
-  return storedValues;
+  return Object.fromEntries(groupEntries(entries, ({ date }) => `ledger:${getMonth(date)}`));
 }
 
 /** The entries in the simulated phone's storage, oldest month first. */

@@ -6,7 +6,7 @@ import { getWorkDay } from "@/jobs/work-day";
 
 import { createOrder, formatRoadAddress } from "../simulator/orders";
 
-const JOB_INTERVAL_MS = 5 * 60_000;
+export const JOB_INTERVAL_MS = 5 * 60_000;
 
 function createFinishedJob(orderIndex, context) {
   const order = createOrder(orderIndex);
