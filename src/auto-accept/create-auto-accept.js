@@ -31,7 +31,7 @@ export function createAutoAccept(runtime) {
     if (isIncompleteOffer(screen)) return incompleteOfferCheck.checkOffer(capture);
     if (screen.kind === "offer") return presser.handleOffer(capture, rules.store.getState()[app]);
     if (screen.offerOutcome) {
-      log.setHandledOffer(app, null);
+      log.endHandledOffer(app);
       incompleteOfferCheck.clearReportedOffer(app);
     }
   }

@@ -29,6 +29,11 @@ export function createDecisionLog({ services, persistence, notices, i18n }) {
     update({ handledOffers: { ...store.getState().handledOffers, [app]: identity } });
   }
 
+  function endHandledOffer(app) {
+    const identity = getHandledOffer(app);
+    if (identity && !identity.hasEnded) setHandledOffer(app, { ...identity, hasEnded: true });
+  }
+
   /** Lists the decision and tells the rider. A failure is also a system notification. */
   function recordDecision({ app, fee, isBundle, result, feePosition = null }) {
     const decision = { time: services.clock.getTime(), app, fee, isBundle, result, feePosition };
@@ -46,5 +51,5 @@ export function createDecisionLog({ services, persistence, notices, i18n }) {
     });
   }
 
-  return { store, load, reset, getHandledOffer, setHandledOffer, recordDecision };
+  return { store, load, reset, getHandledOffer, setHandledOffer, endHandledOffer, recordDecision };
 }

@@ -1,4 +1,4 @@
-import { createOfferIdentity, isOfferLive, isSameOffer } from "@/auto-accept/offer-identity";
+import { createOfferIdentity, isOfferOpen, isSameOffer } from "@/auto-accept/offer-identity";
 
 const REREAD_INTERVAL_MS = 400;
 const REREAD_COUNT = 5;
@@ -12,7 +12,7 @@ export function createIncompleteOfferCheck({ services, screenMonitor }, log) {
   function needsCheck({ app, screen }) {
     const time = clock.getTime();
     // The rider can collapse an offer that was left to them.
-    const isCollapsed = screen.pressTargets.open && isOfferLive(log.getHandledOffer(app), time);
+    const isCollapsed = screen.pressTargets.open && isOfferOpen(log.getHandledOffer(app), time);
     return !isCollapsed && !isSameOffer(reportedOffers[app], screen, time);
   }
 

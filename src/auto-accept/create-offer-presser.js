@@ -19,6 +19,9 @@ export function createOfferPresser({ services, screenMonitor }, log) {
         ? "ignored"
         : await pressButton({ app, window, action, identity }, screen.pressTargets[action]);
     if (!result) return;
+    // A card can vanish without an outcome screen.
+    const isAnswered = result === "accepted" || result === "rejected";
+    if (isAnswered && log.getHandledOffer(app) === identity) log.endHandledOffer(app);
     const { fee, isBundle } = screen;
     const feePosition = getFeePosition(screen, acceptRule);
     log.recordDecision({ app, fee, isBundle, result, feePosition });
@@ -41,15 +44,22 @@ export function createOfferPresser({ services, screenMonitor }, log) {
   }
 
   // The next screen can be captured before `pressNode` resolves.
-  function subscribeToConfirmation({ app, action }) {
+  function subscribeToConfirmation(press) {
     let unsubscribe;
     const result = new Promise((resolve) => {
-      unsubscribe = screenMonitor.subscribe((capture) => {
-        const pressResult = capture.app === app && readPressResult(action, capture.screen);
+      unsubscribe = screenMonitor.subscribe(({ app, screen }) => {
+        const pressResult = app === press.app && readConfirmation(press, screen);
         if (pressResult) resolve(pressResult);
       });
     });
     return { result, unsubscribe };
+  }
+
+  /** Screens that follow another offer's card say nothing about this press. */
+  function readConfirmation({ action, identity }, screen) {
+    const isOtherOffer =
+      screen.pressTargets.accept !== null && !isSameOffer(identity, screen, clock.getTime());
+    return isOtherOffer ? "unconfirmed" : readPressResult(action, screen);
   }
 
   async function waitForResult(press, confirmedResult) {

@@ -30,8 +30,9 @@ export function getFeePosition({ fee, isBundle }, acceptRule) {
  */
 export function readPressResult(action, screen) {
   const expectedResult = action === "accept" ? "accepted" : "rejected";
-  if (screen.offerOutcome)
+  if (screen.offerOutcome) {
     return screen.offerOutcome === expectedResult ? expectedResult : "noEffect";
+  }
   const showsJob = screen.kind === "pickup" || screen.kind === "delivery";
   return showsJob || (action === "reject" && screen.isIdle) ? expectedResult : null;
 }
