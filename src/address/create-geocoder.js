@@ -69,6 +69,7 @@ export function createGeocoder(runtime) {
 
   return {
     geocodeAddress,
+    trackDeletions: cache.trackDeletions,
     countCachedStreets: cache.countStreets,
     deleteExpiredStreets: cache.deleteExpiredEntries,
     deleteStreet: (address) => cache.deleteEntries(address),

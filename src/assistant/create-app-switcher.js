@@ -1,7 +1,8 @@
 import { createStore } from "zustand/vanilla";
 
 import { DELIVERY_APP_PACKAGES, findDeliveryApp } from "@/delivery-apps/delivery-apps";
-import { findInstalledPackage } from "@/guidance/navigation-apps";
+import { findInstalledPackage, NAVIGATION_APP_PACKAGES } from "@/guidance/navigation-apps";
+import { subscribeToChange } from "@/state/subscribe-to-change";
 
 /** A launched app takes up to this long to cover the one in front. */
 const LAUNCH_DURATION_MS = 2000;
@@ -41,6 +42,12 @@ export function createAppSwitcher({ services, settings, notices }) {
     return isRecent && !findDeliveryApp(lastLaunch.packageName) ? lastLaunch.packageName : null;
   }
 
+  /** `guidancePackage` is lost with the process, so the chosen navigation app counts too. */
+  function isNavigationPackage(packageName) {
+    const chosenPackages = NAVIGATION_APP_PACKAGES[settings.store.getState().navApp];
+    return packageName === store.getState().guidancePackage || chosenPackages.includes(packageName);
+  }
+
   /** Resolves to whether the launch was requested. */
   async function openApp(packageName) {
     const result = packageName ? await device.launchApp(packageName) : "not_found";
@@ -65,9 +72,11 @@ export function createAppSwitcher({ services, settings, notices }) {
 
   function start() {
     return [
-      settings.store.subscribe(({ navApp }, previous) => {
-        if (navApp !== previous.navApp) store.setState({ guidancePackage: null });
-      })
+      subscribeToChange(
+        settings.store,
+        (state) => state.navApp,
+        () => store.setState({ guidancePackage: null })
+      )
     ];
   }
 
@@ -77,6 +86,7 @@ export function createAppSwitcher({ services, settings, notices }) {
     setForegroundPackage,
     recordGuidanceLaunch,
     getLaunchingPackage,
+    isNavigationPackage,
     openApp,
     openDeliveryApp,
     openNavigationApp

@@ -33,7 +33,9 @@ export function createArrivalDetection(runtime) {
         fix && canFinishOnArrival(stop) ? calculateDistanceMeters(fix, stop) : Infinity;
       const hasArrived =
         distanceMeters <= ARRIVAL_RADIUS_METERS && fix.accuracyMeters <= MAX_ACCURACY_METERS;
-      if (hasArrived && !jobs.isAwaitingDeliveryApp()) return jobs.finishOnArrival(stop);
+      const shouldFinish =
+        hasArrived && !jobs.getAwaitedApp() && !(await screenMonitor.isOfferShown());
+      if (shouldFinish && currentPoll === poll) return jobs.finishOnArrival(stop);
       await services.device.waitForDelay(calculatePollInterval(distanceMeters));
     }
   });

@@ -1,4 +1,4 @@
-import { DELIVERY_APP_PACKAGES, findDeliveryApp } from "@/delivery-apps/delivery-apps";
+import { findDeliveryApp } from "@/delivery-apps/delivery-apps";
 import { isOfferNotification } from "@/delivery-apps/is-offer-notification";
 import { OFFER_TIMEOUT_MS } from "@/jobs/reducer/apply-offer-screen";
 import { selectCurrentStop } from "@/jobs/select-stops";
@@ -29,11 +29,6 @@ export function createOfferSwitching(runtime) {
     if (isCovered && getForegroundApp() === app) appSwitcher.setForegroundPackage(null);
   }
 
-  function isGuidanceInFront() {
-    const { foregroundPackage, guidancePackage } = appSwitcher.store.getState();
-    return foregroundPackage !== null && foregroundPackage === guidancePackage;
-  }
-
   async function waitUntil(isDone, timeoutMs) {
     const deadline = clock.getTime() + timeoutMs;
     while (!isDone() && clock.getTime() < deadline) await device.waitForDelay(POLL_INTERVAL_MS);
@@ -46,34 +41,42 @@ export function createOfferSwitching(runtime) {
   }
 
   async function showWaitingOffers() {
-    let shouldReturnToGuidance = false;
+    const coveredPackages = [];
     for (const app of waitingApps) {
       await clearCoveredApp();
       if (getForegroundApp() !== app) await waitUntilOfferEnds(getForegroundApp());
       waitingApps.delete(app);
       if (!screenMonitor.isTrackingJobs()) continue;
       if (getForegroundApp() !== app) {
-        shouldReturnToGuidance ||= isGuidanceInFront();
+        const { foregroundPackage } = appSwitcher.store.getState();
+        if (foregroundPackage) coveredPackages.push(foregroundPackage);
         showsOffer[app] = false;
-        if (!(await appSwitcher.openApp(DELIVERY_APP_PACKAGES[app]))) continue;
+        if (!(await appSwitcher.openDeliveryApp(app))) continue;
       }
       await waitUntil(() => showsOffer[app], OFFER_APPEARANCE_TIMEOUT_MS);
       await waitUntilOfferEnds(app);
     }
-    await returnToCurrentStop(shouldReturnToGuidance);
+    await clearCoveredApp();
+    if (getForegroundApp() && screenMonitor.isTrackingJobs()) await returnToJob(coveredPackages);
   }
 
-  async function returnToCurrentStop(shouldReturnToGuidance) {
-    await clearCoveredApp();
+  /** `coveredPackages` were in front when an offer's app was brought forward. */
+  async function returnToJob(coveredPackages) {
+    const awaitedApp = jobs.getAwaitedApp();
     const stop = selectCurrentStop(jobs.store.getState());
-    const foregroundApp = getForegroundApp();
-    if (!stop || !foregroundApp || !screenMonitor.isTrackingJobs()) return;
-    if (jobs.isAwaitingDeliveryApp()) return;
-    if (stop.address) {
-      if (shouldReturnToGuidance) await appSwitcher.openNavigationApp();
-    } else if (stop.sourceApp !== "scan" && stop.sourceApp !== foregroundApp) {
-      await appSwitcher.openDeliveryApp(stop.sourceApp);
+    if (awaitedApp) {
+      const wasCovered = coveredPackages.map(findDeliveryApp).includes(awaitedApp);
+      if (wasCovered) await switchToApp(awaitedApp);
+    } else if (stop?.address) {
+      const wasCovered = coveredPackages.some(appSwitcher.isNavigationPackage);
+      if (wasCovered) await appSwitcher.openNavigationApp();
+    } else if (stop && stop.sourceApp !== "scan") {
+      await switchToApp(stop.sourceApp);
     }
+  }
+
+  async function switchToApp(app) {
+    if (getForegroundApp() !== app) await appSwitcher.openDeliveryApp(app);
   }
 
   async function handleNotification(notification) {

@@ -114,6 +114,11 @@ export function createScreenMonitor(runtime) {
     return (await capturePackages(packageNames))[0] ?? null;
   }
 
+  async function isOfferShown() {
+    const captures = await capturePackages(observedPackages.filter(findDeliveryApp));
+    return captures.some(({ screen }) => screen.kind === "offer");
+  }
+
   function subscribe(listener) {
     const guardedListener = withErrorReporting(listener);
     listeners.add(guardedListener);
@@ -152,5 +157,14 @@ export function createScreenMonitor(runtime) {
     ];
   }
 
-  return { start, subscribe, observeApp, captureApp, requestCapture, pressTarget, isTrackingJobs };
+  return {
+    start,
+    subscribe,
+    observeApp,
+    captureApp,
+    isOfferShown,
+    requestCapture,
+    pressTarget,
+    isTrackingJobs
+  };
 }

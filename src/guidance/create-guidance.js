@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { withRegionOf } from "@/address/address";
 import { hasCoordinates } from "@/geo/calculate-distance";
 import { buildGuidanceUrl } from "@/guidance/build-guidance-url";
 import { createAutoStart } from "@/guidance/create-auto-start";
@@ -16,6 +17,7 @@ export function createGuidance(runtime) {
   const store = createStore(() => ({ blockedStop: null }));
   const autoStart = createAutoStart(runtime);
   const launchListeners = new Set();
+  /** The stop that is being geocoded or launched. A newer request replaces it. */
   let requestedStop = null;
 
   async function findNearbyPoint(nearbyAddress) {
@@ -28,9 +30,12 @@ export function createGuidance(runtime) {
 
   /** `nearbyAddress` tells the region of an address without one when the position is unknown. */
   async function geocodeAddress(address, nearbyAddress) {
+    const wasDeleted = geocoder.trackDeletions();
     const near = address.district
       ? position.getRecentPosition()
       : await findNearbyPoint(nearbyAddress);
+    // Geocoding would cache the street of an address that may be among the deleted ones.
+    if (wasDeleted()) throw new Error("Addresses were deleted during the position request");
     return geocoder.geocodeAddress(address, { near });
   }
 
@@ -41,7 +46,9 @@ export function createGuidance(runtime) {
       geocodeAddress(stop.address, nearbyAddress).catch(() => null),
       device.waitForDelay(GEOCODING_TIMEOUT_MS)
     ]);
-    return location ? { ...stop, lat: location.lat, lng: location.lng } : stop;
+    if (!location) return stop;
+    const { lat, lng } = location;
+    return { ...stop, lat, lng, address: withRegionOf(stop.address, location) };
   }
 
   /** The chosen app, or another installed one when the chosen app cannot take this stop. */
@@ -61,7 +68,10 @@ export function createGuidance(runtime) {
   /** Resolves to the ID of the navigation app that was opened, or null. */
   async function launchStop(stop) {
     autoStart.cancelWait();
+    requestedStop = stop;
     const target = await findLaunchTarget(stop);
+    if (requestedStop !== stop) return null;
+    requestedStop = null;
     const isOpened = target !== null && (await openUrl(target.url));
     if (!isOpened) {
       store.setState({ blockedStop: stop });
@@ -105,9 +115,7 @@ export function createGuidance(runtime) {
   async function openOnThisPhone(stop) {
     requestedStop = stop;
     const locatedStop = await locateStop(stop, null);
-    if (requestedStop !== stop) return null;
-    requestedStop = null;
-    return launchStop(locatedStop);
+    return requestedStop === stop ? launchStop(locatedStop) : null;
   }
 
   function retryBlockedStop() {

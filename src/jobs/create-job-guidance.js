@@ -7,14 +7,15 @@ import { subscribeToChange } from "@/state/subscribe-to-change";
 /** Sends stops to the navigation app on this phone, or to the paired phone. */
 export function createJobGuidance(runtime, { tracker, history, stopLocator }) {
   const { guidance, relay, notices, withErrorReporting } = runtime;
-  /** The stop that is being geocoded for a launch. A newer request replaces it. */
-  let requestedStop = null;
+  /** The `{ stop, isAutomatic }` that is being geocoded for a launch. A newer request replaces it. */
+  let pendingRequest = null;
 
-  async function requestGuidance(stop, isStillNeeded) {
-    requestedStop = stop;
+  async function requestGuidance(request, isStillNeeded) {
+    const { stop } = request;
+    pendingRequest = request;
     const locatedStop = await guidance.locateStop(stop, stopLocator.getNearbyAddress(stop));
-    if (requestedStop !== stop) return;
-    requestedStop = null;
+    if (pendingRequest !== request) return;
+    pendingRequest = null;
     if (!isStillNeeded()) return;
 
     tracker.dispatch({ type: "guidanceRequested", jobId: stop.jobId, leg: stop.leg });
@@ -33,16 +34,18 @@ export function createJobGuidance(runtime, { tracker, history, stopLocator }) {
   const launchCurrentStop = withErrorReporting(({ isAutomatic }) => {
     const stop = selectStopToLaunch(tracker.getState());
     const stopKey = getStopKey(stop);
-    if (!stop || stopKey === getStopKey(requestedStop)) return;
+    if (!stop || stopKey === getStopKey(pendingRequest?.stop)) return;
     return requestGuidance(
-      stop,
+      { stop, isAutomatic },
       () =>
         stopKey === getStopKey(selectStopToLaunch(tracker.getState())) &&
         (!isAutomatic || isAssistantRunning(runtime))
     );
   });
 
-  const openGuidance = withErrorReporting((stop) => requestGuidance(stop, () => true));
+  const openGuidance = withErrorReporting((stop) =>
+    requestGuidance({ stop, isAutomatic: false }, () => true)
+  );
 
   function handleCurrentStopChange() {
     guidance.dismissBlockedStop();
@@ -60,12 +63,17 @@ export function createJobGuidance(runtime, { tracker, history, stopLocator }) {
   }
 
   function offerResume() {
-    const stop = selectStopToResume(tracker.getState());
-    if (!stop) return;
+    if (!selectStopToResume(tracker.getState())) return;
     notices.showNotice({
       messageKey: "notices:destinationChanged",
-      action: { labelKey: "notices:openGuidance", onPress: () => openGuidance(stop) }
+      action: { labelKey: "notices:openGuidance", onPress: resumeCurrentStop }
     });
+  }
+
+  /** The current stop can change while the notice shows. */
+  function resumeCurrentStop() {
+    const stop = selectCurrentStop(tracker.getState());
+    if (stop?.address) return openGuidance(stop);
   }
 
   function start() {
@@ -86,10 +94,15 @@ export function createJobGuidance(runtime, { tracker, history, stopLocator }) {
   }
 
   function cancelRequest() {
-    requestedStop = null;
+    pendingRequest = null;
   }
 
-  return { start, launchCurrentStop, openGuidance, cancelRequest };
+  /** The next screen that guidance may cover requests the stop again. */
+  function cancelAutomaticRequest() {
+    if (pendingRequest?.isAutomatic && !relay.isTransferActive()) cancelRequest();
+  }
+
+  return { start, launchCurrentStop, openGuidance, cancelRequest, cancelAutomaticRequest };
 }
 
 /** Changes with the stop or its address, and not when the geocoder adds the region. */

@@ -29,12 +29,12 @@ export function createJobHistory({ services, persistence, geocoder, relay }, tra
   async function deleteJob(job) {
     const addresses = LEGS.flatMap((leg) => [job[leg]?.address, job[leg]?.replacedAddress]);
     tracker.dispatch({ type: "jobDeleted", jobId: job.id });
-    await Promise.all([
+    const [isDayUpdated] = await Promise.all([
       jobStorage.updateDay(job.workDay, (jobs) => jobs.filter(({ id }) => id !== job.id)),
       relay.deleteJobUpdates(job.id),
       ...addresses.filter(Boolean).map((address) => geocoder.deleteStreet(address))
     ]);
-    return persistence.flushWrites();
+    return (await persistence.flushWrites()) && isDayUpdated;
   }
 
   function deleteExpiredJobs() {

@@ -38,12 +38,16 @@ export function createJobStorage({ persistence }) {
     return (await persistence.readValue(DAY_KEY_PREFIX + workDay, daySchema)) ?? [];
   }
 
-  /** Replaces the jobs of `workDay` with `updateJobs(jobs)`. */
+  /** Replaces the jobs of `workDay` with `updateJobs(jobs)`. Resolves to whether it had or has any. */
   function updateDay(workDay, updateJobs) {
     return enqueue(async () => {
-      const jobs = updateJobs(await readDay(workDay));
+      const storedJobs = await readDay(workDay);
+      const jobs = updateJobs(storedJobs);
+      // A day that could not be read is empty too, and must stay in storage.
+      if (storedJobs.length === 0 && jobs.length === 0) return false;
       cachedDay = { workDay, jobs };
       persistence.writeValue(DAY_KEY_PREFIX + workDay, jobs.length > 0 ? jobs : undefined);
+      return true;
     });
   }
 

@@ -101,7 +101,7 @@ export function createJobs(runtime) {
     stopRoute: () => tracker.dispatch({ type: "routeStopped" }),
 
     finishOnArrival,
-    isAwaitingDeliveryApp: () => tracker.getState().awaitedApp !== null,
+    getAwaitedApp: () => tracker.getState().awaitedApp,
 
     listWorkDays: history.listWorkDays,
     loadWorkDay: jobStorage.loadWorkDay,

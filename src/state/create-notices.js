@@ -1,5 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
+import { createTimer } from "@/runtime/create-timer";
+
 const NOTICE_DURATION_MS = 4000;
 const NOTICE_WITH_ACTION_DURATION_MS = 10_000;
 
@@ -13,19 +15,14 @@ const NOTICE_WITH_ACTION_DURATION_MS = 10_000;
  */
 
 /** The one short message on screen: a toast inside the app, an overlay over other apps. */
-export function createNotices({ services, i18n, withErrorReporting }) {
+export function createNotices(runtime) {
+  const { services, i18n, withErrorReporting } = runtime;
   const store = createStore(() => ({ notice: null }));
+  const dismissTimer = createTimer(runtime);
 
   function dismissNotice() {
     store.setState({ notice: null });
   }
-
-  const dismissAfterDelay = withErrorReporting(async (notice) => {
-    await services.device.waitForDelay(
-      notice.action ? NOTICE_WITH_ACTION_DURATION_MS : NOTICE_DURATION_MS
-    );
-    if (store.getState().notice === notice) dismissNotice();
-  });
 
   const postNotification = withErrorReporting(({ messageKey, params }) =>
     services.notifications.postNotification({
@@ -38,7 +35,8 @@ export function createNotices({ services, i18n, withErrorReporting }) {
   function showNotice(request) {
     const notice = { tone: "info", ...request };
     store.setState({ notice });
-    dismissAfterDelay(notice);
+    const durationMs = notice.action ? NOTICE_WITH_ACTION_DURATION_MS : NOTICE_DURATION_MS;
+    dismissTimer.schedule(durationMs, dismissNotice);
     if (notice.shouldNotify) postNotification(notice);
   }
 
@@ -48,6 +46,5 @@ export function createNotices({ services, i18n, withErrorReporting }) {
     return action?.onPress();
   });
 
-  // A notice's action can hold a stop.
-  return { store, showNotice, dismissNotice, runNoticeAction, deleteAddresses: dismissNotice };
+  return { store, showNotice, dismissNotice, runNoticeAction };
 }

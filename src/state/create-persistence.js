@@ -23,7 +23,9 @@ export function createPersistence({ services, notices }) {
     try {
       const storedText = pendingChanges.has(key) ? null : await storage.getItem(key);
       if (pendingChanges.has(key)) return pendingChanges.get(key).data ?? null;
-      return storedText === null ? null : decodeValue(storedText, schema);
+      const value = storedText === null ? null : decodeValue(storedText, schema);
+      unreadableKeys.delete(key);
+      return value;
     } catch {
       unreadableKeys.add(key);
       notices.showNotice({ messageKey: "notices:storageUnreadable", tone: "danger" });

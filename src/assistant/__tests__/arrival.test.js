@@ -96,3 +96,39 @@ test("undo is offered for two minutes", async () => {
 
   expect(phone.runtime.jobs.store.getState().undoableJobId).toBeNull();
 });
+
+test("arrival does not cover another app's offer", async () => {
+  const { phone, order } = await startDelivery();
+  await phone.perform(() => phone.simulator.coupang.showOffer());
+
+  await moveNear(phone, order.delivery);
+
+  expect(phone.simulator.getState().foregroundPackage).toBe("com.coupang.mobile.eats.courier");
+});
+
+describe("another app's offer accepted during the hand-over", () => {
+  async function acceptOfferDuringHandover() {
+    const { phone, order } = await startDelivery();
+    await moveNear(phone, order.delivery);
+    const { coupang } = phone.simulator;
+    const [nextOrder] = await phone.perform(() => coupang.showOffer({ isInBackground: true }));
+    await phone.perform(coupang.acceptOffer, 5000);
+    return { phone, nextOrder };
+  }
+
+  test("returns to the hand-over instead of opening guidance", async () => {
+    const { phone } = await acceptOfferDuringHandover();
+
+    expect(listLaunches(phone)).toHaveLength(2);
+    expect(phone.simulator.getState().foregroundPackage).toBe("com.woowahan.bros");
+  });
+
+  test("gets guidance from its own screen when no completion is seen for five minutes", async () => {
+    const { phone, nextOrder } = await acceptOfferDuringHandover();
+    await phone.advance(5 * 60_000);
+
+    await phone.perform(() => phone.simulator.openApp("coupang"));
+
+    expect(listLaunches(phone).at(-1)).toBe(nextOrder.pickup);
+  });
+});

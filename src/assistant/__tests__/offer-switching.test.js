@@ -121,3 +121,15 @@ test("the delivery phone of a pair does not switch apps", async () => {
 
   expect(getForegroundPackage(phone)).toBe("app.gotjang");
 });
+
+test("guidance returns after an offer that follows a restart", async () => {
+  const phone = await startGuidedJob();
+  await phone.restart();
+  await phone.perform(() => phone.simulator.openApp("baemin"));
+  await phone.perform(() => phone.simulator.openApp("kakaonavi"));
+  await receiveBackgroundOffer(phone, "coupang");
+
+  await phone.perform(phone.simulator.coupang.rejectOffer, 3000);
+
+  expect(getForegroundPackage(phone)).toBe(KAKAO_NAVI);
+});

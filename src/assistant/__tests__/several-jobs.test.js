@@ -175,6 +175,17 @@ describe("jobs in two apps", () => {
     expect(listLaunches(phone).at(-1)).toBe(baeminOrder.pickup);
   });
 
+  test("the offer to resume a leg opens nothing after its job was cancelled", async () => {
+    const { phone } = await startTwoJobs();
+    await phone.perform(phone.simulator.coupang.completePickup);
+    await phone.perform(phone.simulator.coupang.completeDelivery);
+    await phone.perform(() => phone.runtime.jobs.cancelJob(listJobs(phone)[0].id));
+
+    await phone.perform(phone.runtime.notices.runNoticeAction);
+
+    expect(listLaunches(phone)).toHaveLength(2);
+  });
+
   test("the rider can switch to the other job", async () => {
     const { phone, coupangOrder } = await startTwoJobs();
 
@@ -184,4 +195,18 @@ describe("jobs in two apps", () => {
     expect(listLaunches(phone).at(-1)).toBe(coupangOrder.pickup);
     expect(getCurrentStop(phone).sourceApp).toBe("coupang");
   });
+});
+
+test("an earlier Insung leg is offered again after another order's completion", async () => {
+  const phone = await startTestPhone();
+  const { insung } = phone.simulator;
+  const showPage = (page) => phone.perform(() => insung.showPage(page));
+  await phone.acceptOffer("insung");
+  await showPage("pickupAddress");
+  await phone.perform(() => insung.assignJob({ leg: "delivery", fee: 9000 }));
+  await showPage("deliveryAddress");
+
+  await completeDeliveryInApp(phone, "insung");
+
+  expect(getNoticeKey(phone)).toBe("notices:destinationChanged");
 });

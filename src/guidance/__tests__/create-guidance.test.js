@@ -83,6 +83,27 @@ describe("choosing the navigation app", () => {
   });
 });
 
+test("a launch that waits for a slow native call does not replace a newer one", async () => {
+  const phone = await startTestPhone();
+  const { device } = phone.runtime.services;
+  const answerLate = () => phone.clock.waitForDelay(3000).then(() => true);
+  jest.spyOn(device, "isAppInstalled").mockImplementationOnce(answerLate);
+  const order = await phone.perform(() => phone.simulator.baemin.assignJob());
+
+  await phone.perform(phone.simulator.baemin.completePickup, 5000);
+
+  expect(listLaunches(phone)).toEqual([order.delivery]);
+});
+
+test("a stop that is geocoded for its launch gets its region", async () => {
+  const phone = await startTestPhone({ settings: { navApp: "tmap" } });
+
+  const order = await phone.perform(() => phone.simulator.baemin.assignJob());
+
+  const [{ destination }] = phone.simulator.records.openedUrls;
+  expect(destination.name).toContain(order.pickup.district);
+});
+
 describe("auto-start", () => {
   test("presses the start button once per leg", async () => {
     const phone = await startTestPhone({ settings: AUTO_START_SETTINGS });
@@ -114,7 +135,9 @@ describe("auto-start", () => {
     const phone = await startTestPhone({ settings: AUTO_START_SETTINGS });
     await phone.perform(() => phone.simulator.baemin.assignJob(), 0);
 
-    const nodes = [{ text: "안내시작", isClickable: true, bounds: [0, 0, 300, 100], parentIndex: -1 }];
+    const nodes = [
+      { text: "안내시작", isClickable: true, bounds: [0, 0, 300, 100], parentIndex: -1 }
+    ];
     await phone.perform(
       () => phone.simulator.showWindow({ packageName: "com.woowahan.bros", nodes }),
       10_000

@@ -127,6 +127,46 @@ describe("deletion", () => {
     expect(listLaunches(phone)).toEqual([]);
   });
 
+  test("of all addresses is not undone by geocoding that waits for a position", async () => {
+    const phone = await startTestPhone();
+    phone.runtime.services.location.getCurrentPosition = () =>
+      phone.clock.waitForDelay(8000).then(() => phone.simulator.getState().position);
+    await phone.perform(() => phone.simulator.baemin.assignJob());
+    phone.simulator.openApp("gotjang");
+
+    await phone.perform(phone.runtime.deleteAllAddresses, 60_000);
+
+    expect(await phone.runtime.geocoder.countCachedStreets()).toBe(0);
+  });
+
+  test("of one job leaves no copy of a day whose first read failed", async () => {
+    const { phone, order } = await startPhoneWithFinishedJob();
+    await skipDays(phone, 3);
+    await phone.restart();
+    phone.simulator.setState({ areStorageReadsFailing: true });
+    await phone.runtime.jobs.loadWorkDay(FIRST_WORK_DAY);
+    phone.simulator.setState({ areStorageReadsFailing: false });
+    const [job] = await phone.runtime.jobs.loadWorkDay(FIRST_WORK_DAY);
+
+    await phone.perform(() => phone.runtime.jobs.deleteJob(job));
+
+    expect(getStoredText(phone)).not.toContain(order.delivery.road);
+  });
+
+  test("of one job fails and keeps its day when that day cannot be read", async () => {
+    const { phone } = await startPhoneWithFinishedJob();
+    await skipDays(phone, 3);
+    await phone.restart();
+    const { jobs, services } = phone.runtime;
+    const [job] = await jobs.loadWorkDay(FIRST_WORK_DAY);
+    jest.spyOn(services.storage, "getItem").mockRejectedValueOnce(new Error("Database is locked"));
+
+    const isDeleted = await phone.perform(() => jobs.deleteJob(job));
+
+    expect(isDeleted).toBe(false);
+    expect(await jobs.loadWorkDay(FIRST_WORK_DAY)).toEqual([job]);
+  });
+
   test("of everything empties storage and returns to onboarding", async () => {
     const { phone } = await startPhoneWithFinishedJob();
     phone.simulator.openApp("gotjang");

@@ -1,7 +1,9 @@
+import { isSameAddress } from "@/address/address";
 import { createAcceptedJob, createDestination, hasAddress, isJobOpen } from "@/jobs/job";
 import { acceptOffer } from "@/jobs/reducer/apply-offer-screen";
 import {
   addJobs,
+  clearAwaitedApp,
   completePickup,
   replaceJob,
   setDisplayedJob,
@@ -18,6 +20,9 @@ import {
 } from "@/jobs/reducer/match-job";
 import { isCurrentStopGuided } from "@/jobs/select-guidance";
 import { selectJob } from "@/jobs/select-stops";
+
+/** After an arrival, other apps' screens open no guidance for at most this long. */
+const HANDOVER_TIMEOUT_MS = 5 * 60_000;
 
 /** Applies a screen of kind "pickup" or "delivery". */
 export function applyLegScreen(state, app, screen, context) {
@@ -46,8 +51,15 @@ function followsOffer(offer, screen, candidates) {
   if (!offer || screen.kind !== "pickup") return false;
   if (!identifiesOrder(screen)) return !candidates.some(isJobOpen);
   const hasUnseenCards = offer.orders.length < (offer.orderCount ?? 1);
+  return hasUnseenCards || offer.orders.some((order) => isPickupOfOrder(screen, order));
+}
+
+/** A return trip's offer names the store, and its pickup is at the customer's address. */
+function isPickupOfOrder(screen, { storeKey, pickupAddress }) {
+  if (isCompatible(storeKey, screen.storeKey)) return true;
   return (
-    hasUnseenCards || offer.orders.some((order) => isCompatible(order.storeKey, screen.storeKey))
+    Boolean(pickupAddress && screen.pickupAddress) &&
+    isSameAddress(pickupAddress, screen.pickupAddress)
   );
 }
 
@@ -82,8 +94,16 @@ function applyToJob(state, job, screen, context) {
     screen.isAddressExpected &&
     !wasDisplayed &&
     selectJob(state, state.activeJobId).sourceApp === app;
-  const shouldFollow = isPickedUp || hasAppMovedOn || !isCurrentStopGuided(state);
-  return shouldFollow ? followJob(nextState, job) : nextState;
+  const isNextStop = hasAppMovedOn || !isCurrentStopGuided(state);
+  const shouldFollow = isPickedUp || (isNextStop && !isHandoverInOtherApp(state, app, context));
+  return shouldFollow ? followJob(nextState, job) : clearAwaitedApp(nextState, app);
+}
+
+function isHandoverInOtherApp({ jobs, awaitedApp }, app, { time }) {
+  if (!awaitedApp || awaitedApp === app) return false;
+  return jobs
+    .filter((job) => job.sourceApp === awaitedApp && job.endReason === "arrival")
+    .some((job) => !job.isEndReported && time - job.updatedAt < HANDOVER_TIMEOUT_MS);
 }
 
 /** Once a bundle's deliveries begin, the stores that the app has led to are all visited. */
@@ -106,7 +126,7 @@ function followJob(state, job) {
 function mergeScreen(job, screen, context) {
   const leg = screen.kind;
   const address = getLegAddress(screen);
-  const isNewAddress = address && !hasAddress(job, leg, address) && job[leg]?.source !== "rider";
+  const isNewAddress = address && !hasAddress(job, leg, address) && canReplace(job[leg], address);
   const changes = {
     orderCode: job.orderCode ?? screen.orderCode,
     storeKey: job.storeKey ?? screen.storeKey,
@@ -115,6 +135,12 @@ function mergeScreen(job, screen, context) {
   };
   const hasChanges = Object.entries(changes).some(([field, value]) => job[field] !== value);
   return hasChanges ? { ...job, ...changes, updatedAt: context.time } : job;
+}
+
+/** A screen can show the road form and the lot form of one building in turn. */
+function canReplace(destination, address) {
+  if (!destination || destination.source === "offer") return true;
+  return destination.source === "screen" && destination.address.type === address.type;
 }
 
 /** One pickup screen can stand for several orders from its store. */

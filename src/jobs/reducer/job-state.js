@@ -49,6 +49,10 @@ export function setDisplayedJob(state, app, jobId) {
   return { ...state, displayedJobIds: { ...state.displayedJobIds, [app]: jobId } };
 }
 
+export function clearAwaitedApp(state, app) {
+  return state.awaitedApp === app ? { ...state, awaitedApp: null } : state;
+}
+
 /** Drops finished stops from the route and picks the job that is guided next. */
 export function advanceRoute(state) {
   const openStops = selectOpenStops(state);

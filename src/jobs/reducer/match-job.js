@@ -66,12 +66,11 @@ function showsJob(screen, job, candidates) {
   return candidates.length === 1;
 }
 
-/** Two stores can share a building. A delivery address decides alone. */
+/** Two stores can share a building. An address that no store's screen supplied decides alone. */
 function isSameStore(job, screen) {
-  const isKnownFromOfferOnly = job.reportedLeg === null;
   return (
     screen.kind === "delivery" ||
-    isKnownFromOfferOnly ||
+    job.pickup.source !== "screen" ||
     isCompatible(job.storeKey, screen.storeKey)
   );
 }
@@ -82,12 +81,13 @@ function findWaitingJob(openJobs, screen) {
   const compatibleJobs = openJobs.filter((job) => isCompatible(job.storeKey, screen.storeKey));
   const isWaiting = (job) => !job[leg] && (leg === "delivery" || job.state === "to_pickup");
   // The customer can change the address after the offer.
-  const hasUnusedOfferAddress = (job) => job[leg]?.source === "offer" && !job[leg].isGuided;
+  const hasUnconfirmedAddress = (job) =>
+    job[leg]?.source === "offer" && job.reportedLeg !== leg && job.reportedLeg !== "delivery";
   const isOnlyJob = compatibleJobs.length === 1 && getLegAddress(screen) !== null;
   return (
     sameStoreJobs.find(isWaiting) ??
     compatibleJobs.find(isWaiting) ??
-    (isOnlyJob ? compatibleJobs.find(hasUnusedOfferAddress) : null) ??
+    (isOnlyJob ? compatibleJobs.find(hasUnconfirmedAddress) : null) ??
     null
   );
 }

@@ -1,3 +1,4 @@
+import { isSameAddress } from "@/address/address";
 import { getCurrentLeg } from "@/jobs/job";
 import {
   applyAddressNotFound,
@@ -7,6 +8,7 @@ import {
   applyJobsLoaded,
   applyStopLocated
 } from "@/jobs/reducer/apply-assistant-event";
+import { applyIdleConfirmed } from "@/jobs/reducer/apply-end-screen";
 import {
   applyAddressCorrected,
   applyFinishUndone,
@@ -27,6 +29,7 @@ import { selectCurrentStop, selectJob } from "@/jobs/select-stops";
 
 const HANDLERS_BY_TYPE = {
   screenCaptured: applyScreen,
+  idleConfirmed: applyIdleConfirmed,
   addressScanned: applyScannedAddress,
 
   stopCompleted: applyStopCompleted,
@@ -57,7 +60,17 @@ const HANDLERS_BY_TYPE = {
  */
 export function reduceJobs(state, event, context) {
   const nextState = HANDLERS_BY_TYPE[event.type](applyTime(state, context), event, context);
-  return clearResolvedAddressError(shareLastGuidance(nextState));
+  return clearResolvedAddressError(shareLastGuidance(clearOutdatedGuidance(nextState, state)));
+}
+
+/** After the address of a leg is replaced, the navigation app still leads to the old one. */
+function clearOutdatedGuidance(state, previousState) {
+  if (!state.lastGuidance || state.jobs === previousState.jobs) return state;
+  const { jobId, leg } = state.lastGuidance;
+  const address = selectJob(state, jobId)?.[leg]?.address;
+  const previousAddress = selectJob(previousState, jobId)?.[leg]?.address;
+  const isReplaced = address && previousAddress && !isSameAddress(address, previousAddress);
+  return isReplaced ? { ...state, lastGuidance: null } : state;
 }
 
 /** Guidance to a building also serves the next stop in it. */
