@@ -3,11 +3,11 @@ package devprocess
 
 import (
 	"bufio"
+	"bytes"
 	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
-	"io"
 	"os"
 	"os/exec"
 	"path/filepath"
@@ -53,11 +53,19 @@ func StartInstance(ctx context.Context, binaryPath, databaseURL string) (*Instan
 	for scanner := bufio.NewScanner(logOutput); scanner.Scan(); {
 		var record struct{ Msg, Address string }
 		if json.Unmarshal(scanner.Bytes(), &record) == nil && record.Msg == "listening" {
-			go func() { _, _ = io.Copy(io.Discard, logOutput) }()
+			go printErrorRecords(scanner)
 			return &Instance{URL: "http://" + record.Address, command: command}, nil
 		}
 	}
 	return nil, errors.Join(errors.New("the server exited before listening"), command.Wait())
+}
+
+func printErrorRecords(log *bufio.Scanner) {
+	for log.Scan() {
+		if bytes.Contains(log.Bytes(), []byte(`"level":"ERROR"`)) {
+			fmt.Fprintln(os.Stderr, log.Text())
+		}
+	}
 }
 
 // GetProcessID returns the operating system's ID of the instance.

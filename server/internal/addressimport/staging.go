@@ -34,7 +34,7 @@ var (
 )
 
 const createStagingTablesSQL = `
-	SET LOCAL work_mem = '64MB';
+	SET LOCAL work_mem = '32MB';
 	CREATE TEMPORARY TABLE staged_buildings (
 		street_index integer, township_code bigint, road_code bigint, level integer,
 		main_number integer, sub_number integer, building_id text,

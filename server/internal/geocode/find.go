@@ -43,22 +43,22 @@ type candidate struct {
 // FindStreets returns the streets that query can mean, as openapi.yaml describes.
 func (s *Store) FindStreets(ctx context.Context, query api.StreetQuery) ([]api.Street, error) {
 	lookupNames := listLookupNames(query.Type, query.Street)
-	var streets []api.Street
-
-	// One snapshot for both queries, because an import can commit between them.
-	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	err := pgx.BeginTxFunc(ctx, s.pool, options, func(tx pgx.Tx) error {
-		rows, _ := tx.Query(ctx, `
+	for {
+		rows, _ := s.pool.Query(ctx, `
 			SELECT id, lookup_name, province, district, min_lat, max_lat, min_lng, max_lng
 			FROM streets WHERE type = $1 AND lookup_name = ANY($2) ORDER BY id`, query.Type, lookupNames)
 		candidates, err := pgx.CollectRows(rows, pgx.RowToStructByPos[candidate])
 		if err != nil {
-			return err
+			return nil, err
 		}
-		streets, err = loadStreets(ctx, tx, selectCandidates(candidates, lookupNames, query))
-		return err
-	})
-	return streets, err
+		selected := selectCandidates(candidates, lookupNames, query)
+		streets, err := s.loadStreets(ctx, selected)
+		// An import that commits between the two queries replaces every ID. Repeating the lookup
+		// then is cheaper than two more round trips for a transaction in every lookup.
+		if err != nil || len(streets) == len(selected) {
+			return streets, err
+		}
+	}
 }
 
 // selectCandidates uses the first of lookupNames that has a match, preferring one near the rider.
@@ -104,12 +104,12 @@ func selectNearest(matches []candidate, location api.Location) (nearest []candid
 	return matches[:count], inRadiusCount > 0
 }
 
-func loadStreets(ctx context.Context, tx pgx.Tx, candidates []candidate) ([]api.Street, error) {
+func (s *Store) loadStreets(ctx context.Context, candidates []candidate) ([]api.Street, error) {
 	ids := make([]int64, len(candidates))
 	for index, selected := range candidates {
 		ids[index] = selected.ID
 	}
-	rows, _ := tx.Query(ctx, `
+	rows, _ := s.pool.Query(ctx, `
 		SELECT province, district, township, name, points FROM streets
 		WHERE id = ANY($1) ORDER BY array_position($1, id)`, ids)
 	return pgx.CollectRows(rows, func(row pgx.CollectableRow) (api.Street, error) {

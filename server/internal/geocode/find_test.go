@@ -1,10 +1,15 @@
 package geocode
 
 import (
+	"context"
 	"errors"
 	"strconv"
+	"strings"
+	"sync"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -24,6 +29,12 @@ func createStreet(streetType api.StreetType, name, district string, kilometers f
 func createStore(t *testing.T, streets ...Street) *Store {
 	t.Helper()
 	store := NewStore(testdb.Create(t).Pool)
+	replaceStreets(t, store, streets...)
+	return store
+}
+
+func replaceStreets(t *testing.T, store *Store, streets ...Street) {
+	t.Helper()
 	_, err := store.ReplaceStreets(t.Context(), func(yield func(Street, error) bool) {
 		for _, street := range streets {
 			if !yield(street, nil) {
@@ -32,7 +43,6 @@ func createStore(t *testing.T, streets ...Street) *Store {
 		}
 	})
 	require.NoError(t, err)
-	return store
 }
 
 func findDistricts(t *testing.T, store *Store, query api.StreetQuery) []string {
@@ -136,4 +146,33 @@ func TestFailedReplacementKeepsTheOldStreets(t *testing.T) {
 
 	require.ErrorContains(t, err, "source failed")
 	assert.Equal(t, []string{"old"}, findDistricts(t, store, api.StreetQuery{Type: api.StreetTypeRoad, Street: "중앙로"}))
+}
+
+// replacingTracer commits a replacement just before the first query for points.
+type replacingTracer struct {
+	replaceOnce func()
+}
+
+func (r replacingTracer) TraceQueryStart(ctx context.Context, _ *pgx.Conn, query pgx.TraceQueryStartData) context.Context {
+	if strings.Contains(query.SQL, "points") {
+		r.replaceOnce()
+	}
+	return ctx
+}
+
+func (replacingTracer) TraceQueryEnd(context.Context, *pgx.Conn, pgx.TraceQueryEndData) {}
+
+func TestLookupSurvivesAReplacementBetweenItsQueries(t *testing.T) {
+	store := createStore(t, createStreet(api.StreetTypeRoad, "중앙로", "old", 1))
+	config := store.pool.Config()
+	config.ConnConfig.Tracer = replacingTracer{sync.OnceFunc(func() {
+		replaceStreets(t, store, createStreet(api.StreetTypeRoad, "중앙로", "new", 1))
+	})}
+	tracedPool, err := pgxpool.NewWithConfig(t.Context(), config)
+	require.NoError(t, err)
+	defer tracedPool.Close()
+
+	districts := findDistricts(t, NewStore(tracedPool), api.StreetQuery{Type: api.StreetTypeRoad, Street: "중앙로"})
+
+	assert.Equal(t, []string{"new"}, districts)
 }
