@@ -1,7 +1,5 @@
 // react-native-modal and react-native-circular-progress cause these on the web only.
 const WEB_ONLY_WARNINGS = [
-  "TouchableWithoutFeedback is deprecated",
-  "Accessing element.ref was removed",
   "props.pointerEvents is deprecated",
   "`useNativeDriver` is not supported",
   "transform-origin transformOrigin",

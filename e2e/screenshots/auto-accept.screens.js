@@ -24,6 +24,11 @@ captureEditorState("auto-reject-warning", {}, (phone) => tapOption(phone, "autoR
 
 captureEditorState("saved", {}, (phone) => saveRule(phone, ["enabled"]));
 
+captureEditorState("on", {}, async (phone) => {
+  await saveRule(phone, ["enabled"]);
+  await dismissNotice(phone);
+});
+
 captureEditorState("invalid-range", { isSetUpPerLanguage: true }, async (phone) => {
   await saveRule(phone, ["enabled"]);
   await dismissNotice(phone);

@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { PHONE_SIZE, test } from "./test";
+import { expect, PHONE_SIZE, test } from "./test";
 
 export const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const LANGUAGES = ["ko", "en"];
@@ -30,14 +30,19 @@ async function captureSizes({ page }, name, language, beforeCapture) {
  * @param {string} name "area/state", which is also the path of its files.
  * @param {object} [options] Those of `openPhone`, and:
  * @param {boolean} [options.isSetUpPerLanguage] For text that a language change leaves as it is.
+ * @param {boolean} [options.isErrorExpected] The state must log a console error.
  * @param {(page: object) => Promise<unknown>} [options.beforeCapture] Runs after each resize.
  * @param {(phone: object, fixtures: { openPhone: Function }) => Promise<unknown>} [setUp] May
  *   return another phone, which is then the one captured.
  */
-export function captureState(name, { isSetUpPerLanguage, beforeCapture, ...options } = {}, setUp) {
+export function captureState(
+  name,
+  { isSetUpPerLanguage, isErrorExpected, beforeCapture, ...options } = {},
+  setUp
+) {
   const languageGroups = isSetUpPerLanguage ? LANGUAGES.map((code) => [code]) : [LANGUAGES];
   for (const languages of languageGroups) {
-    test(`${name} (${languages.join(", ")})`, async ({ openPhone }) => {
+    test(`${name} (${languages.join(", ")})`, async ({ openPhone, consoleErrors }) => {
       const openedPhone = await openPhone({ language: languages[0], ...options });
       const result = await setUp?.(openedPhone, { openPhone });
       const phone = result?.page && result.simulate ? result : openedPhone;
@@ -48,6 +53,7 @@ export function captureState(name, { isSetUpPerLanguage, beforeCapture, ...optio
         if (index > 0) await changeLanguage(phone, language);
         await captureSizes(phone, name, language, beforeCapture);
       }
+      if (isErrorExpected) expect(consoleErrors.splice(0)).not.toEqual([]);
     });
   }
 }

@@ -15,12 +15,14 @@ const DISABLED_OPACITY = 0.45;
 
 /**
  * The base of every control. `label` is required: TalkBack reads it. An exception or rejection
- * in `onPress` is reported instead of ending the process. Other props go to `Pressable`.
+ * in `onPress` is reported instead of ending the process. `isBusy` ignores presses without dimming
+ * the content. Other props go to `Pressable`.
  */
 export function AppPressable({
   label,
   role = "button",
   isDisabled = false,
+  isBusy = false,
   onPress,
   style,
   ...props
@@ -44,7 +46,8 @@ export function AppPressable({
       {...props}
       role={role}
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => void handlePress()}
       onPressIn={() => pressProgress.set(withTiming(1, { duration: durations.fast }))}
       onPressOut={() => pressProgress.set(withTiming(0, { duration: durations.normal }))}

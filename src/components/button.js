@@ -32,7 +32,6 @@ export function Button({
   variant = "primary",
   size = "regular",
   isLoading = false,
-  isDisabled = false,
   style,
   ...pressableProps
 }) {
@@ -42,8 +41,7 @@ export function Button({
     <AppPressable
       {...pressableProps}
       label={label}
-      aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
+      isBusy={isLoading}
       style={[styles.button, styles[variant], { minHeight }, style]}
     >
       {variant === "primary" && <PrimaryFill />}

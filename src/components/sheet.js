@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
@@ -39,12 +39,11 @@ export function Sheet({
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onBackdropPress={onClose}
+      customBackdrop={<Backdrop onPress={onClose} />}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.backdrop}
       deviceHeight={frame.height}
       statusBarTranslucent
       navigationBarTranslucent
@@ -87,7 +86,13 @@ export function Sheet({
   );
 }
 
+/** The default backdrop is an unlabelled TalkBack stop. The close button has the same action. */
+function Backdrop({ onPress }) {
+  return <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={styles.backdrop} />;
+}
+
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   modal: { margin: 0 },
   container: {
     flex: 1,

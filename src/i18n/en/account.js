@@ -21,7 +21,7 @@ export const account = {
     skip: "Not now",
     proceed: "Continue",
     outcome: {
-      cancelled: "Sign-in was cancelled. You can try again at any time.",
+      cancelled: "Sign-in cancelled. Try again any time.",
       offline: "Couldn't reach the server. Check your connection and try again.",
       failed: "Couldn't sign in. Check that this phone has a Google account, then try again.",
       unavailable: "Sign-in isn't available in this version. Please update the app."
@@ -34,17 +34,17 @@ export const account = {
       expired: "Premium has ended"
     },
     status: { free: "Free plan", active: "Premium is active", expired: "Premium has ended" },
-    pitch: "Auto-accept, two phones, route sort",
+    pitch: "Auto-Accept, two phones, route sort",
     until: "Until {{date}}",
     endedOn: "Ended {{date}}",
     unlimited: "No end date",
     features: {
-      autoAccept: { title: "Auto-accept", body: "Takes offers in your fee range" },
-      twoPhones: { title: "Two phones", body: "Navigate on a second phone" },
+      autoAccept: { title: "Auto-Accept", body: "Takes offers in your range" },
+      twoPhones: { title: "Two phones", body: "Navigate on another phone" },
       routeSort: { title: "Sort shortest", body: "Orders stops by distance" }
     },
     freeNote: "Automatic guidance, stickers and the ledger stay free.",
-    expiredNote: "Your settings and records are kept, ready for when you renew.",
+    expiredNote: "Your settings and records are kept.\nRenew to pick up where you left off.",
     storeAction: {
       free: "View on Google Play",
       active: "Manage on Google Play",
@@ -86,8 +86,8 @@ export const account = {
     }
   },
   notices: {
-    sessionExpired: "You were signed out. Please sign in to Gotjang again.",
+    sessionExpired: "You were signed out. Please sign in to Gotjang again",
     premiumEnded:
-      "Premium has ended. Auto-accept stops, and guidance opens on the phone that takes the offer."
+      "Premium has ended. Auto-Accept stops, and guidance opens on the phone that takes the offer"
   }
 };

@@ -6,7 +6,7 @@ export const autoAccept = {
   options: {
     enabled: {
       title: "Use Auto-Accept",
-      subtitle: "Takes offers in your range at once",
+      subtitle: "Takes offers in range",
       reminder: "Offers are accepted without confirmation. The platform may restrict automation.",
       question: "Turn on Auto-Accept?",
       warning:
@@ -14,7 +14,7 @@ export const autoAccept = {
     },
     autoReject: {
       title: "Reject other offers",
-      subtitle: "When off, they are left for you to choose",
+      subtitle: "When off, you choose",
       reminder: "Offers above your maximum are rejected too, which lowers your acceptance rate.",
       question: "Turn on auto-reject?",
       warning:
@@ -26,7 +26,7 @@ export const autoAccept = {
     bundle: "Bundle total fee",
     min: "{{title}}, minimum",
     max: "{{title}}, maximum",
-    unit: "₩",
+    unit: "won",
     minAboveMax: "The minimum is above the maximum"
   },
   decisions: {
@@ -37,7 +37,7 @@ export const autoAccept = {
       rejected: "Rejected",
       ignored: "Left to you",
       unreadable: "Fee or button unreadable",
-      notOpened: "Could not be opened",
+      notOpened: "Couldn't be opened",
       noEffect: "Pressed, no effect",
       unconfirmed: "Pressed, not confirmed"
     },
@@ -48,10 +48,10 @@ export const autoAccept = {
     body: "Auto-Accept is a Premium feature.",
     action: "See Premium",
     benefits: {
-      ranges: { title: "A range for each app", subtitle: "Baemin and Coupang, single and bundle" },
+      ranges: { title: "A range for each app", subtitle: "For single and bundled orders" },
       certainty: {
         title: "Presses only when sure",
-        subtitle: "An unreadable fee is left to you, with a notice"
+        subtitle: "Unreadable fees are left to you"
       }
     }
   },
@@ -61,9 +61,9 @@ export const autoAccept = {
     accepted: "Accepted the {{fee}} {{app}} offer",
     rejected: "Rejected the {{fee}} {{app}} offer: outside your range",
     ignored: "The {{fee}} {{app}} offer is outside your range and left to you",
-    unreadable: "Could not read the {{app}} offer's fee or buttons. Please answer it yourself",
-    notOpened: "Could not open the {{app}} offer. Please open it yourself",
+    unreadable: "Couldn't read the {{app}} offer's fee or buttons. Please answer it yourself",
+    notOpened: "Couldn't open the {{app}} offer. Please open it yourself",
     noEffect: "Pressing the {{fee}} {{app}} offer had no effect. Please check it",
-    unconfirmed: "Could not confirm what happened to the {{fee}} {{app}} offer. Please check it"
+    unconfirmed: "Couldn't confirm what happened to the {{fee}} {{app}} offer. Please check it"
   }
 };

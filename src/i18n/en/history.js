@@ -17,7 +17,7 @@ export const history = {
   loadFailed: "Your jobs couldn't be loaded",
   detail: {
     title: "Job details",
-    notFound: "This job is gone",
+    notFound: "Job not found",
     notFoundBody: "It was deleted, or is over 90 days old."
   },
   uses: {

@@ -1,10 +1,10 @@
 export const home = {
   masterSwitch: "Automatic guidance",
-  status: { running: "On duty", suspended: "Blocked", paused: "Paused" },
+  status: { running: "On duty", suspended: "No access", paused: "Paused" },
   waiting: { title: "No job in progress", body: "Accept an offer and it appears here." },
   paused: {
     title: "You're on a break",
-    body: "No offer is read while paused.",
+    body: "Offers aren't read while paused.",
     resume: "Go on duty"
   },
   openApp: "Open {{app}}",

@@ -28,6 +28,7 @@ export const ledger = {
   entryCount_one: "{{count, number}} entry",
   entryCount_other: "{{count, number}} entries",
   addEntry: "Add entry",
+  setTarget: "Set",
   netTarget: "Net target",
   header: {
     previous: { month: "Previous month", year: "Previous year" },
@@ -40,7 +41,7 @@ export const ledger = {
     body: "Record income and expenses\nto see what you really earn."
   },
   unreadable: {
-    title: "{{month}} could not be read",
+    title: "{{month}} couldn't be read",
     body: "This month is locked so that nothing overwrites it. Other months work as usual.",
     clear: "Start this month over",
     clearTitle: "Start {{month}} over?",
@@ -97,7 +98,7 @@ export const ledger = {
     alreadyImported: "{{amount}} from {{app}} is already imported for this day. This adds to it.",
     deleteEntry: "Delete entry",
     deleteTitle: "Delete this entry?",
-    deleteMessage: "This cannot be undone.",
+    deleteMessage: "This can't be undone.",
     deleted: "Entry deleted",
     notFoundTitle: "Entry not found",
     notFoundBody: "It was deleted or moved to another month."
@@ -108,7 +109,7 @@ export const ledger = {
     monthlyGoal: "Monthly goal",
     monthlyGoalHint: "Net, after fees, tax and expenses",
     noGoal: "None",
-    workDaysPerMonth: "Working days per month",
+    workDaysPerMonth: "Work days per month",
     wonSuffix: "won",
     daySuffix: "days",
     taxPresets: "Common rates",
@@ -178,16 +179,16 @@ export const ledger = {
     restored_other: "Restored {{count, number}} entries."
   },
   errors: {
-    writeFailed: "This was not saved. Check the phone's free space and try again.",
-    monthUnreadable: "Stopped because {{month}} could not be read. Open that month in the ledger.",
-    storageUnreadable: "The saved entries could not be read. Reopen Gotjang and try again.",
+    writeFailed: "Couldn't save. Check the phone's free space and try again.",
+    monthUnreadable: "Stopped because {{month}} couldn't be read. Open that month in the ledger.",
+    storageUnreadable: "The saved entries couldn't be read. Reopen Gotjang and try again.",
     monthFull: "A month holds up to {{limit, number}} entries, and {{month}} would have more.",
-    shareFailed: "The file could not be shared. Check the phone's free space and try again.",
+    shareFailed: "The file couldn't be shared. Check the phone's free space and try again.",
     nothingToBackUp: "There are no entries to back up yet.",
-    backupIncomplete: "{{month}} could not be read and is not in this backup. Keep your older one.",
-    fileUnreadable: "The file could not be opened. Download it to the phone and choose it again.",
+    backupIncomplete: "{{month}} couldn't be read and is not in this backup. Keep your older one.",
+    fileUnreadable: "The file couldn't be opened. Download it to the phone and choose it again.",
     backupTooLarge: "The file is too large. A backup can be up to {{limit}} MB.",
-    backupForeign: "This is not a Gotjang backup. Choose a .json file named gotjang-ledger.",
+    backupForeign: "This isn't a Gotjang backup. Choose a .json file named gotjang-ledger.",
     backupNewer: "This backup is from a newer version. Update Gotjang, then restore it.",
     backupEncoding: "The file's text encoding was changed. Choose the original, or a UTF-8 copy.",
     backupDamaged: "The backup is cut short or damaged. Choose another backup file.",

@@ -1,9 +1,9 @@
 export const notices = {
   notificationTitle: "Gotjang",
   serviceTitle: "Gotjang is on",
-  serviceBody: "Guidance opens when you accept a dispatch",
-  storageUnreadable: "Some saved records could not be read. They are kept, not erased",
-  storageWriteFailed: "Could not save, trying again. Check your phone's free space",
+  serviceBody: "Guidance opens when you accept an offer",
+  storageUnreadable: "Some saved records couldn't be read. They are kept, not erased",
+  storageWriteFailed: "Couldn't save, trying again. Check your phone's free space",
   addressNotFound: "Address not found — use Scan",
   addressPending: "Guidance opens as soon as the delivery app shows the address",
   addressSaved: "Address added",
@@ -17,6 +17,6 @@ export const notices = {
   openedInOtherApp: "Your navigation app can't open this stop, so it opened in {{app}}",
   openedAsSearch: "No exact location, so address search opened. Pick the destination",
   setMotorcycleRoute: "In {{app}}, turn on the motorcycle route or avoid motorways",
-  appNotInstalled: "That app is not installed. Get it from the Play Store",
-  appNotOpened: "Could not open that app. Please open it yourself"
+  appNotInstalled: "That app isn't installed. Get it from the Play Store",
+  appNotOpened: "Couldn't open that app. Please open it yourself"
 };

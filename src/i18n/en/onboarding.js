@@ -42,7 +42,7 @@ export const onboarding = {
     decline: "Decline"
   },
   permissions: {
-    title: "Three permissions\nare needed",
+    title: "Gotjang needs\nthree permissions",
     body: "You can turn them off at any time.",
     granted: "On",
     openSettings: "Open settings",
@@ -69,7 +69,7 @@ export const onboarding = {
     },
     notifications: {
       title: "Notifications",
-      purpose: "Tells you of a missed address",
+      purpose: "Warns of a missed address",
       denied: "Turn notifications on in your phone's settings"
     },
     battery: { title: "Unrestricted battery", purpose: "Keeps running all shift" }
@@ -85,7 +85,7 @@ export const onboarding = {
       action: "Open App info"
     },
     battery: {
-      title: "Lift the battery limit",
+      title: "Remove battery limits",
       body: "Power saving can stop Gotjang during a shift.",
       step1: "In battery settings, choose “All apps” and find Gotjang.",
       step2: "Choose “Unrestricted” or “Don't optimize”.",

@@ -9,7 +9,7 @@ export const pairing = {
   requirement: {
     heading: "Offers on one phone,\nguidance on the other",
     signIn: { body: "Sign in first to pair your phones.", action: "Sign in" },
-    premium: { body: "Two phones is a Premium feature.", action: "See Premium" }
+    premium: { body: "Pairing is a Premium feature.", action: "See Premium" }
   },
   code: {
     heading: "Enter this code on\nthe navigation phone",
@@ -101,7 +101,7 @@ export const pairing = {
       title: "Waiting for the delivery phone",
       body: "Guidance opens here when you accept an offer."
     },
-    paused: { title: "Guidance is paused", body: "Turn on the switch above to open it by itself." },
+    paused: { title: "Guidance is paused", body: "Turn on the switch above to resume." },
     notPaired: {
       title: "Pair your delivery phone",
       body: "Guidance then opens on this phone.",
@@ -122,13 +122,13 @@ export const pairing = {
     openGuidance: "Open guidance"
   },
   notices: {
-    unpaired: "The phones are no longer paired.",
-    updateExpired: "An address that didn't reach the navigation phone in 30 minutes was dropped.",
-    guidingHereAfterPremium: "Premium has ended, so guidance opens on this phone.",
-    guidingHereAfterUnpairing: "The navigation phone is no longer linked, so guidance opens here.",
-    stopEnded: "This delivery has ended. You can close guidance.",
+    unpaired: "The phones are no longer paired",
+    updateExpired: "An address that didn't reach the navigation phone in 30 minutes was dropped",
+    guidingHereAfterPremium: "Premium has ended, so guidance opens on this phone",
+    guidingHereAfterUnpairing: "The navigation phone is no longer linked, so guidance opens here",
+    stopEnded: "This delivery has ended. You can close guidance",
     receivedTooLate:
-      "An address over 30 minutes old wasn't opened. If this repeats, check both phones' clocks.",
-    unreadableUpdate: "An address couldn't be verified. Send it again from the delivery phone."
+      "An address over 30 minutes old wasn't opened. If this repeats, check both phones' clocks",
+    unreadableUpdate: "An address couldn't be verified. Send it again from the delivery phone"
   }
 };

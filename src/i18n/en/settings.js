@@ -24,7 +24,7 @@ export const settings = {
       dual_nav: { label: "Navigation phone", description: "Two phones: this one guides you" }
     }
   },
-  privacyDescription: "How addresses are used, and deletion",
+  privacyDescription: "Address use and deletion",
   permissions: { title: "Permissions", granted: "All on", missing: "{{missingCount}} off" },
   language: {
     title: "Language",

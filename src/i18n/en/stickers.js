@@ -19,7 +19,7 @@ export const stickers = {
     title: "Preview",
     label: "Preview: {{titles}}",
     empty: "No stickers are on. Turn one on below.",
-    paused: "Turn on the assistant on Home to show these over other apps.",
+    paused: "Go on duty on Home to show these over other apps.",
     suspended: "Stickers stay grey until accessibility is back on.",
     navigationPhone: "A navigation phone shows only volume and app stickers."
   },
@@ -43,6 +43,6 @@ export const stickers = {
   resetPositions: {
     title: "Reset positions",
     description: "Stickers and the job bar",
-    done: "Positions are reset"
+    done: "Positions reset"
   }
 };

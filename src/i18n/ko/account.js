@@ -14,7 +14,7 @@ export const account = {
     benefits: {
       twoPhones: { title: "폰 두 대 연결", body: "같은 계정으로 내비 폰을 연결해요" },
       premium: { title: "프리미엄 이용", body: "폰을 바꿔도 그대로 이어져요" },
-      privacy: { title: "이름과 이메일은 저장 안 해요", body: "계정 번호와 폰 이름으로 구별해요" }
+      privacy: { title: "이름과 이메일은 저장 안 해요", body: "계정 ID와 폰 이름으로 구별해요" }
     },
     action: "Google로 로그인",
     inProgress: "로그인하고 있어요",
@@ -22,7 +22,7 @@ export const account = {
     proceed: "계속하기",
     outcome: {
       cancelled: "로그인을 취소했어요. 언제든 다시 할 수 있어요.",
-      offline: "서버에 연결하지 못했어요. 인터넷을 확인하고 다시 시도해 주세요.",
+      offline: "서버에 연결하지 못했어요.\n인터넷을 확인하고 다시 시도해 주세요.",
       failed: "로그인하지 못했어요. 이 폰에 Google 계정이 있는지 확인하고 다시 시도해 주세요.",
       unavailable: "이 버전에서는 로그인할 수 없어요. 앱을 업데이트해 주세요."
     }
@@ -45,7 +45,7 @@ export const account = {
     features: {
       autoAccept: { title: "자동 수락", body: "원하는 금액만 바로 받아요" },
       twoPhones: { title: "폰 두 대로 쓰기", body: "배차는 배달 폰, 길안내는 내비 폰" },
-      routeSort: { title: "최단 정렬", body: "여러 곳을 가까운 순서로 정리해요" }
+      routeSort: { title: "최단 정렬", body: "가까운 순서로 정리해요" }
     },
     freeNote: "자동 길안내, 스티커, 가계부는 계속 무료예요.",
     expiredNote: "설정과 기록은 그대로 있어요.\n다시 시작하면 바로 이어서 쓸 수 있어요.",
@@ -90,7 +90,7 @@ export const account = {
     }
   },
   notices: {
-    sessionExpired: "로그인이 풀렸어요. 곧장에서 다시 로그인해 주세요.",
-    premiumEnded: "프리미엄이 끝났어요. 자동 수락이 멈추고, 길안내는 배차를 받은 폰에서 열려요."
+    sessionExpired: "로그인이 풀렸어요. 곧장에서 다시 로그인해 주세요",
+    premiumEnded: "프리미엄이 끝났어요. 자동 수락이 멈추고, 길안내는 배차를 받은 폰에서 열려요"
   }
 };

@@ -2,11 +2,11 @@ export const autoAccept = {
   title: "자동 수락",
   pitch: "원하는 금액만 받아요",
   summary: "{{app}} {{min}}~{{max}}원",
-  turnOn: "알겠어요, 켤게요",
+  turnOn: "켜기",
   options: {
     enabled: {
       title: "자동 수락 사용",
-      subtitle: "범위 안의 배차를 바로 받아요",
+      subtitle: "범위 안이면 바로 받아요",
       reminder: "확인 없이 수락돼요. 자동 수락과 거절은 배달 앱 약관에 따라 제한받을 수 있어요.",
       question: "자동 수락을 켤까요?",
       warning:
@@ -14,7 +14,7 @@ export const autoAccept = {
     },
     autoReject: {
       title: "범위 밖 배차 자동 거절",
-      subtitle: "끄면 그대로 두고 직접 고를 수 있어요",
+      subtitle: "끄면 직접 고를 수 있어요",
       reminder: "최대 금액보다 비싼 배차도 거절돼요. 거절하면 수락률이 내려가요.",
       question: "자동 거절을 켤까요?",
       warning:
@@ -49,7 +49,7 @@ export const autoAccept = {
     action: "프리미엄 알아보기",
     benefits: {
       ranges: { title: "앱마다 따로 정해요", subtitle: "배민과 쿠팡이츠, 한 건과 묶음 배달료" },
-      certainty: { title: "확실할 때만 눌러요", subtitle: "배달료를 못 읽으면 누르지 않고 알려요" }
+      certainty: { title: "확실할 때만 눌러요", subtitle: "배달료를 못 읽으면 알려만 줘요" }
     }
   },
   notices: {

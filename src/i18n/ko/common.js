@@ -30,7 +30,7 @@ export const common = {
     location: { title: "위치 권한이 꺼졌어요", body: "도착 확인이 멈춘 상태예요" }
   },
   renderError: {
-    title: "화면을 그리지 못했어요",
+    title: "화면을 표시하지 못했어요",
     body: "자동 길안내는 계속 작동하고,\n기록도 그대로 있어요."
   }
 };

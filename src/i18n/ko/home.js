@@ -16,7 +16,7 @@ export const home = {
   missingAddress: {
     pending: { title: "주소를 기다리고 있어요", body: "배달 앱에 뜨면 바로 안내해요." },
     unscanned: { title: "주소를 스캔해 주세요", body: "스캔 스티커로 등록할 수 있어요." },
-    notFound: { title: "주소를 찾지 못했어요", body: "배달 앱에서 스캔을 눌러 주세요." }
+    notFound: { title: "주소를 찾지 못했어요", body: "배달 앱에서 주소를 스캔해 주세요." }
   },
   finished: "배달을 마쳤어요",
   upcoming: { title: "다음 순서", hint: "이 배달부터 진행해요" },

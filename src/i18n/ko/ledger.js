@@ -26,6 +26,7 @@ export const ledger = {
   dayCount_other: "{{count}}일",
   entryCount_other: "{{count, number}}건",
   addEntry: "내역 추가",
+  setTarget: "정하기",
   netTarget: "순수익 목표",
   header: {
     previous: { month: "이전 달", year: "이전 해" },

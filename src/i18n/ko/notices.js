@@ -4,7 +4,7 @@ export const notices = {
   serviceBody: "배차를 수락하면 길안내가 열려요",
   storageUnreadable: "저장된 기록 일부를 읽지 못했어요. 지우지 않고 따로 보관할게요",
   storageWriteFailed: "저장하지 못해서 다시 시도하고 있어요. 저장 공간을 확인해 주세요",
-  addressNotFound: "주소를 찾지 못했어요. 스캔을 써 주세요",
+  addressNotFound: "주소를 찾지 못했어요. 스캔해 주세요",
   addressPending: "배달 앱에 주소가 뜨면 바로 안내할게요",
   addressSaved: "주소를 등록했어요",
   scanNextAddress: "다음 주소를 스캔하면 바로 안내할게요",

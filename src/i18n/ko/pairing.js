@@ -45,7 +45,7 @@ export const pairing = {
   },
   paired: {
     heading: "{{name}}에\n연결됐어요",
-    unreachableHeading: "{{name}}에\n지금은 닿지 않아요",
+    unreachableHeading: "{{name}}에\n연결할 수 없어요",
     openHome: "홈으로 가기",
     explanation: {
       delivery: "배차를 수락하면 내비 폰에서 길안내가 열려요",
@@ -89,7 +89,7 @@ export const pairing = {
   },
   transfer: {
     queued: { title: "전송 대기 중", body: "연결되면 {{name}}에 바로 보내요" },
-    sent: { title: "주소를 보냈어요", body: "{{name}}에서 받기를 기다려요" },
+    sent: { title: "주소를 보냈어요", body: "{{name}}에서 아직 받지 않았어요" },
     delivered: { title: "내비 폰이 받았어요", body: "{{name}}에 전송 완료" },
     expired: { title: "내비 폰에 보내지 못했어요", body: "30분이 지나 전송을 취소했어요" },
     guideHere: "이 폰에서 길안내 열기",
@@ -123,12 +123,12 @@ export const pairing = {
     openGuidance: "길안내 열기"
   },
   notices: {
-    unpaired: "다른 폰과의 연결이 끊겼어요.",
-    updateExpired: "30분 동안 내비 폰에 닿지 못한 주소를 지웠어요.",
-    guidingHereAfterPremium: "프리미엄이 끝나서 이 폰에서 길안내를 열어요.",
-    guidingHereAfterUnpairing: "내비 폰과 연결이 끊겨서 이 폰에서 길안내를 열어요.",
-    stopEnded: "이 배달은 끝났어요. 길안내를 꺼도 돼요.",
-    receivedTooLate: "30분이 지난 주소라 열지 않았어요. 계속되면 두 폰의 시계를 확인해 주세요.",
-    unreadableUpdate: "받은 주소를 확인할 수 없어 열지 않았어요. 배달 폰에서 다시 보내 주세요."
+    unpaired: "다른 폰과의 연결이 끊겼어요",
+    updateExpired: "30분 동안 내비 폰에 보내지 못한 주소를 지웠어요",
+    guidingHereAfterPremium: "프리미엄이 끝나서 이 폰에서 길안내를 열어요",
+    guidingHereAfterUnpairing: "내비 폰과 연결이 끊겨서 이 폰에서 길안내를 열어요",
+    stopEnded: "이 배달은 끝났어요. 길안내를 꺼도 돼요",
+    receivedTooLate: "30분이 지난 주소라 열지 않았어요. 계속되면 두 폰의 시계를 확인해 주세요",
+    unreadableUpdate: "받은 주소를 확인할 수 없어 열지 않았어요. 배달 폰에서 다시 보내 주세요"
   }
 };

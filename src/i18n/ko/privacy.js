@@ -6,7 +6,7 @@ export const privacy = {
     count_other: "{{formattedCount}}곳",
     retention: "받은 지 90일이 지나면 자동으로 지워요.",
     lastExpiry: "지금 있는 주소는 {{date}}까지 모두 지워져요.",
-    streets_other: "빨리 찾으려고 둔 길 {{count}}개의 좌표도 함께 지워요."
+    streets_other: "빠른 안내를 위해 저장한 길 {{count}}개의 좌표도 함께 지워요."
   },
   section: {
     uses: "주소는 세 곳에만 써요",

@@ -21,10 +21,10 @@ export const stickers = {
     empty: "켜 둔 스티커가 없어요. 아래에서 켜 주세요.",
     paused: "홈에서 자동 길안내를 켜면 다른 앱 위에 떠요.",
     suspended: "접근성 권한을 다시 켤 때까지 회색으로 멈춰 있어요.",
-    navigationPhone: "내비폰에는 음량과 앱 스티커만 떠요."
+    navigationPhone: "내비 폰에는 음량과 앱 스티커만 떠요."
   },
   reorder: { start: "순서 바꾸기", finish: "완료", up: "{{title}} 위로", down: "{{title}} 아래로" },
-  uninstalled: "휴대폰에서 삭제된 앱이에요",
+  uninstalled: "이 폰에서 삭제된 앱이에요",
   removeApp: "{{title}} 스티커 빼기",
   addApp: "앱 추가",
   appLimit: "앱은 {{maximum}}개까지 추가할 수 있어요. 안 쓰는 앱을 먼저 빼 주세요",

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { FieldError, TextField } from "@/components/text-field";
+import { useIsNarrow } from "@/components/use-is-narrow";
 import { spacing } from "@/design/tokens";
 import { useTextFieldProps } from "@/forms/form-text-field";
 
@@ -12,7 +13,7 @@ const MIN_WIDTH_FOR_UNIT = 380;
 /** @param {{ rangeName: "single" | "bundle" }} props */
 export function FeeRangeFields({ control, trigger, app, rangeName }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_UNIT);
   const name = `${app}.${rangeName}`;
   const title = t(`autoAccept:range.${rangeName}`);
   const minProps = useTextFieldProps({ control, name: `${name}.min`, isAmount: true });
@@ -31,7 +32,7 @@ export function FeeRangeFields({ control, trigger, app, rangeName }) {
       label={label}
       isLabelHidden
       isInvalid={Boolean(error) || isReversed}
-      suffix={width / fontScale >= MIN_WIDTH_FOR_UNIT && t("autoAccept:range.unit")}
+      suffix={!isNarrow && t("autoAccept:range.unit")}
       inputMode="numeric"
       selectTextOnFocus
       style={styles.field}
@@ -41,6 +42,8 @@ export function FeeRangeFields({ control, trigger, app, rangeName }) {
   return (
     <View style={styles.range}>
       <AppText variant="label">{title}</AppText>
+      {/* Under the fields, the footer or the keyboard would cover it. */}
+      <FieldError message={minProps.error ?? maxProps.error} />
       <View style={styles.fields}>
         {renderField(
           { ...minProps, onChangeText: changeMin },
@@ -51,7 +54,6 @@ export function FeeRangeFields({ control, trigger, app, rangeName }) {
         </AppText>
         {renderField(maxProps, t("autoAccept:range.max", { title }))}
       </View>
-      <FieldError message={minProps.error ?? maxProps.error} />
     </View>
   );
 }

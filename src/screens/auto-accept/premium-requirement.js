@@ -44,5 +44,5 @@ export function PremiumRequirement({ header }) {
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingTop: spacing.xl, paddingBottom: spacing.md }
+  introduction: { flexGrow: 1, paddingBottom: spacing.md }
 });

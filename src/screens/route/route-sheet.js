@@ -14,7 +14,6 @@ import { RouteSummary } from "@/screens/route/route-summary";
 import { FinishedStopList, StopList } from "@/screens/route/stop-list";
 
 const DRAG_THRESHOLD = 12;
-const HANDLE_HIT_SLOP = { top: 14, bottom: 14 };
 
 /**
  * `collapsedTop` and `expandedTop` are distances from the top of the screen. Memoized, because the
@@ -54,7 +53,6 @@ export const RouteSheet = memo(function RouteSheet({
             {canExpand && (
               <AppPressable
                 label={isExpanded ? t("route:sheet.collapse") : t("route:sheet.expand")}
-                hitSlop={HANDLE_HIT_SLOP}
                 onPress={() => setIsExpansionRequested(!isExpanded)}
                 style={styles.handle}
               >
@@ -105,7 +103,16 @@ const styles = StyleSheet.create({
   },
   column: { flex: 1, width: "100%", maxWidth: sizes.contentMaxWidth },
   inset: { paddingHorizontal: sizes.screenMargin },
-  handle: { alignItems: "center", justifyContent: "center", height: spacing.lg },
+  // The touch target overlaps the summary's text, because hitSlop loses to a later sibling.
+  handle: {
+    alignSelf: "center",
+    alignItems: "center",
+    width: sizes.button,
+    height: sizes.touchTarget,
+    marginBottom: spacing.lg - sizes.touchTarget,
+    paddingTop: spacing.xs,
+    zIndex: 1
+  },
   grip: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.track },
   list: { flexGrow: 1, gap: spacing.xxs },
   actions: { paddingTop: spacing.xs }

@@ -84,7 +84,7 @@ test.each([
   await pressControl(phone, switchName, "switch");
   expect(screen.getByText(warning)).toBeOnTheScreen();
 
-  await pressControl(phone, "알겠어요, 켤게요");
+  await pressControl(phone, "켜기");
   await pressControl(phone, "저장");
 
   expect(getRule(phone)[option]).toBe(true);

@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { renderLedger } from "../../../../dev/testing/ledger-screen-actions";
 
-it("saves typed percentages as rates and shows them in Settings", async () => {
+test("saves typed percentages as rates and shows them in Settings", async () => {
   const { phone, press, enterText } = await renderLedger("/settings");
   await press("Monthly goal, None");
   await enterText("Monthly goal", "3,500,000원");
@@ -15,10 +15,10 @@ it("saves typed percentages as rates and shows them in Settings", async () => {
   expect(screen.getByLabelText("Tax rate, 3.3%")).toBeOnTheScreen();
 });
 
-it("refuses values outside their ranges", async () => {
+test("refuses values outside their ranges", async () => {
   const { phone, press, enterText } = await renderLedger("/ledger-settings");
   await enterText("Tax rate", "51");
-  await enterText("Working days per month", "32");
+  await enterText("Work days per month", "32");
   await press("Save");
 
   expect(screen.getByText("Enter a number from 0 to 50")).toBeOnTheScreen();
@@ -26,7 +26,7 @@ it("refuses values outside their ranges", async () => {
   expect(phone.runtime.settings.store.getState().taxRate).toBe(0.022);
 });
 
-it("changes the start of the work day", async () => {
+test("changes the start of the work day", async () => {
   const { phone, press } = await renderLedger("/settings");
   await press("Work day starts at, 6 a.m.");
   await press(/^Midnight/, "radio");

@@ -22,7 +22,7 @@ async function renderSummary(settingsChanges, storedEntries = entries) {
   return view;
 }
 
-it("acceptance check 12: an empty ledger offers Add entry", async () => {
+test("acceptance check 12: an empty ledger offers Add entry", async () => {
   const { press } = await renderLedger("/ledger");
   expect(screen.getByText("No entries in January")).toBeOnTheScreen();
   await press("Add entry");
@@ -30,7 +30,7 @@ it("acceptance check 12: an empty ledger offers Add entry", async () => {
 });
 
 describe("Calendar", () => {
-  it("shows the entries and totals of the tapped day", async () => {
+  test("shows the entries and totals of the tapped day", async () => {
     const { press } = await renderLedger("/ledger", entries);
     await press("Thu, Jan 21, Income ₩3,000,000");
     for (const text of ["+₩3,000,000", "−₩400,000", "640 orders · 86 km"]) {
@@ -38,13 +38,13 @@ describe("Calendar", () => {
     }
   });
 
-  it("loads an earlier month", async () => {
+  test("loads an earlier month", async () => {
     const { press } = await renderLedger("/ledger", [createEntry({ date: "2026-12-24" })]);
     await press("Previous month");
     expect(screen.getByLabelText("Thu, Dec 24, Income ₩100,000")).toBeOnTheScreen();
   });
 
-  it("returns to today on the next work day", async () => {
+  test("returns to today on the next work day", async () => {
     const { phone, press } = await renderLedger("/ledger", entries);
     await press("Previous month");
     await performAndRender(phone, () => phone.simulator.openApp("messenger"));
@@ -53,27 +53,27 @@ describe("Calendar", () => {
     expect(screen.getByText("Saturday, Jan 23")).toBeOnTheScreen();
   });
 
-  it("does not show an unreadable month as empty", async () => {
+  test("does not show an unreadable month as empty", async () => {
     await renderLedger("/ledger", [], { state: { storage: { "ledger:2027-01": "{" } } });
-    expect(screen.getByText("Jan 2027 could not be read")).toBeOnTheScreen();
+    expect(screen.getByText("Jan 2027 couldn't be read")).toBeOnTheScreen();
     expect(screen.queryByText("No entries in January")).toBeNull();
   });
 });
 
 describe("Summary", () => {
-  it("acceptance check 10: shows the net after the fee, the tax and expenses", async () => {
+  test("acceptance check 10: shows the net after the fee, the tax and expenses", async () => {
     await renderSummary();
     for (const text of ["₩2,411,000", "₩3,000,000", "−₩90,000", "−₩99,000", "−₩400,000", "69%"]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });
 
-  it("acceptance check 10: shows 2,501,000 without a fee", async () => {
+  test("acceptance check 10: shows 2,501,000 without a fee", async () => {
     await renderSummary({ feeRate: 0 });
     expect(screen.getByText("₩2,501,000")).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [{}, "Daily target, 7 work days left, ₩155,572"],
     [{ workDaysPerMonth: 1 }, "Daily target, No work days left, —"],
     [{ monthlyGoal: 2_411_000 }, "Daily target, Monthly goal reached, ₩0"],
@@ -84,12 +84,12 @@ describe("Summary", () => {
   });
 });
 
-it("shows the same daily target on Home", async () => {
+test("shows the same daily target on Home", async () => {
   await renderLedger("/", entries, { settings });
   expect(screen.getByLabelText("Net target, ₩155,572")).toBeOnTheScreen();
 });
 
-it("opens the summary of a tapped month with a loss", async () => {
+test("opens the summary of a tapped month with a loss", async () => {
   const { press } = await renderLedger("/ledger", [createExpense({ date: "2026-02-03" })]);
   await press("Year", "tab");
   await press("Previous year");

@@ -81,7 +81,7 @@ describe("after a render error", () => {
 
     await phone.acceptOffer("baemin");
 
-    expect(screen.getByText("화면을 그리지 못했어요")).toBeOnTheScreen();
+    expect(screen.getByText("화면을 표시하지 못했어요")).toBeOnTheScreen();
     expect(listLaunches(phone)).toEqual([pickup]);
   });
 

@@ -85,7 +85,7 @@ test("an app that was uninstalled is marked when the rider returns", async () =>
   phone.simulator.setAppInstalled(MUSIC_APP.packageName, false);
   await performAndRender(phone, () => phone.simulator.openApp("gotjang"));
 
-  expect(screen.getByText("휴대폰에서 삭제된 앱이에요")).toBeOnTheScreen();
+  expect(screen.getByText("이 폰에서 삭제된 앱이에요")).toBeOnTheScreen();
   expect(getPreviewLabel()).not.toContain("음악");
 });
 
