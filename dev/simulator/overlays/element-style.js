@@ -23,12 +23,7 @@ function getSizeStyle({ width, height, minHeight, weight, left = 0, top = 0 }, p
 }
 
 function getShapeStyle(element) {
-  const { padding, background, borderWidth, borderColor, cornerRadius, opacity, elevation } =
-    element;
-  const shadows = [
-    borderWidth && `inset 0 0 0 ${borderWidth}px ${borderColor}`,
-    elevation && background && `0 ${elevation / 2}px ${elevation}px #00000059`
-  ];
+  const { padding, background, borderWidth, borderColor, cornerRadius, opacity } = element;
   return {
     boxSizing: "border-box",
     padding: formatLengths(padding),
@@ -36,9 +31,9 @@ function getShapeStyle(element) {
       ? `linear-gradient(to bottom right, ${background.join(", ")})`
       : background,
     borderRadius: formatLengths(cornerRadius),
-    boxShadow: shadows.filter(Boolean).join(", "),
+    boxShadow: borderWidth ? `inset 0 0 0 ${borderWidth}px ${borderColor}` : undefined,
     // Android clips children to the bounds, but not to rounded corners.
-    clipPath: elevation ? undefined : "inset(0)",
+    clipPath: "inset(0)",
     opacity
   };
 }

@@ -14,8 +14,7 @@ function useWindowDrag(overlay, onDrop) {
   function measurePosition({ clientX, clientY }) {
     const { startX, startY, scale } = touchRef.current;
     const [deltaX, deltaY] = [(clientX - startX) / scale, (clientY - startY) / scale];
-    const y = overlay.y + (overlay.anchor === "bottom" ? -deltaY : deltaY);
-    return { x: overlay.x + deltaX, y, distance: Math.hypot(deltaX, deltaY) };
+    return { x: overlay.x + deltaX, y: overlay.y + deltaY, distance: Math.hypot(deltaX, deltaY) };
   }
 
   function handlePointerDown({ clientX, clientY, currentTarget, target, pointerId }) {
@@ -59,13 +58,13 @@ function useWindowDrag(overlay, onDrop) {
 }
 
 function OverlayWindow({ overlay, simulator, fontScale }) {
-  const { id, anchor = "top", isDraggable, root } = overlay;
+  const { id, isDraggable, root } = overlay;
   const drag = useWindowDrag(overlay, (frame) => simulator.dragOverlay(id, frame));
   const { x, y } = drag.position ?? overlay;
   const style = {
     ...styles.window,
     left: x,
-    [anchor]: y,
+    top: y,
     width: root.width === "fill" ? "100%" : "max-content",
     height: root.height === "fill" ? "100%" : undefined,
     touchAction: isDraggable ? "none" : undefined
