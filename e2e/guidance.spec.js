@@ -45,7 +45,7 @@ async function listJobStates(phone) {
   return (await phone.getFeatureState("jobs")).jobs.map((job) => job.state);
 }
 
-test("check 1: after a fresh install, an accepted offer opens guidance to the pickup", async ({
+test("acceptance check 1: after a fresh install, an accepted offer opens guidance to the pickup", async ({
   openPhone
 }) => {
   const phone = await openPhone({ isOnboarded: false });
@@ -57,7 +57,9 @@ test("check 1: after a fresh install, an accepted offer opens guidance to the pi
   expect(await listJobStates(phone)).toEqual(["to_pickup"]);
 });
 
-test("check 2: Pickup Complete opens guidance to the delivery", async ({ openPhone }) => {
+test("acceptance check 2: Pickup Complete opens guidance to the delivery", async ({
+  openPhone
+}) => {
   const phone = await openPhone();
   await acceptTestOffer(phone);
   await expectGuidanceTo(phone, pickup);
@@ -69,7 +71,7 @@ test("check 2: Pickup Complete opens guidance to the delivery", async ({ openPho
   expect(await listJobStates(phone)).toEqual(["to_delivery"]);
 });
 
-test("check 11: revoked accessibility shows the banner and opens no guidance", async ({
+test("acceptance check 11: revoked accessibility shows the banner and opens no guidance", async ({
   openPhone
 }) => {
   const phone = await openPhone();

@@ -3,7 +3,7 @@ import { openJobMenuItem, startDeliveryLeg, startPickupLeg } from "./support/job
 import { expect, test } from "./support/test";
 
 const SMALL_PHONE_SIZE = { width: 320, height: 640 };
-const MINIMUM_TOUCH_TARGET = 48;
+const MIN_TOUCH_TARGET = 48;
 
 test("Done counts the job, and undo restores it", async ({ openPhone }) => {
   const phone = await openPhone();
@@ -73,5 +73,5 @@ test("on a small phone, every control of a job is large enough for a thumb", asy
     );
 
   expect(controls.length).toBeGreaterThan(5);
-  expect(controls.filter(({ label, size }) => !label || size < MINIMUM_TOUCH_TARGET)).toEqual([]);
+  expect(controls.filter(({ label, size }) => !label || size < MIN_TOUCH_TARGET)).toEqual([]);
 });

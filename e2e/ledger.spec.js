@@ -10,7 +10,7 @@ import {
 } from "./support/ledger-actions";
 import { expect, test } from "./support/test";
 
-const ledgerOptions = { path: "/ledger", time: LEDGER_TIME };
+const OPTIONS = { path: "/ledger", time: LEDGER_TIME };
 
 async function addEntry(phone, type, amountText) {
   await phone.getButton("ledger:header.newEntry").click();
@@ -32,14 +32,14 @@ async function listEntries(phone) {
 }
 
 test("acceptance check 12: an empty ledger offers Add entry", async ({ openPhone }) => {
-  const phone = await openPhone({ ...ledgerOptions, language: "en" });
+  const phone = await openPhone({ ...OPTIONS, language: "en" });
   await expect(phone.page.getByText("No entries in January")).toBeVisible();
   await phone.page.getByRole("button", { name: "Add entry" }).click();
   await expect(getField(phone, "ledger:editor.amount")).toBeFocused();
 });
 
 test("acceptance check 10: Summary shows the estimated net", async ({ openPhone }) => {
-  const phone = await openPhone(ledgerOptions);
+  const phone = await openPhone(OPTIONS);
   await addEntry(phone, "income", "3000000");
   await addEntry(phone, "expense", "400,000원");
   await selectTab(phone, "ledger:views.summary");
@@ -53,7 +53,7 @@ test("acceptance check 10: Summary shows the estimated net", async ({ openPhone 
 });
 
 test("an entry saved with a double tap exists once after a restart", async ({ openPhone }) => {
-  const phone = await openPhone(ledgerOptions);
+  const phone = await openPhone(OPTIONS);
   await phone.getButton("ledger:header.newEntry").click();
   await phone.getButton("ledger:editor.quickAmounts.10000").click();
   await phone.getButton("common:action.save").dblclick();
@@ -65,7 +65,7 @@ test("an entry saved with a double tap exists once after a restart", async ({ op
 
 test("an entry is edited and deleted", async ({ openPhone }) => {
   const storedValues = createStoredLedger([createExpense({ date: "2027-01-22" })]);
-  const phone = await openPhone({ ...ledgerOptions, storedValues });
+  const phone = await openPhone({ ...OPTIONS, storedValues });
   await phone.page.getByRole("button", { name: "주유, −12,000원" }).click();
   await getField(phone, "ledger:editor.amount").fill("１５０００");
   await phone.getButton("common:action.back").click();
@@ -79,7 +79,7 @@ test("an entry is edited and deleted", async ({ openPhone }) => {
 });
 
 test("importing again replaces a day instead of adding it", async ({ openPhone }) => {
-  const phone = await openPhone(ledgerOptions);
+  const phone = await openPhone(OPTIONS);
   const { page } = phone;
   await startImport(phone, "coupang");
   await page.getByRole("button", { name: "수입 보기" }).click();
@@ -107,7 +107,7 @@ test("importing again replaces a day instead of adding it", async ({ openPhone }
 
 test("a backup saved again on Windows restores on a new phone, once", async ({ openPhone }) => {
   const entries = [createEntry({ date: "2019-04-01" }), createExpense({ note: "엔진오일" })];
-  const backupOptions = { ...ledgerOptions, path: "/ledger-backup" };
+  const backupOptions = { ...OPTIONS, path: "/ledger-backup" };
   const oldPhone = await openPhone({ ...backupOptions, storedValues: createStoredLedger(entries) });
   await oldPhone.getButton("ledger:backup.share").click();
   await expect.poll(() => oldPhone.getRecords("sharedFiles")).toHaveLength(1);
@@ -125,7 +125,7 @@ test("a backup saved again on Windows restores on a new phone, once", async ({ o
 
 test("the Year view exports a CSV file in which a formula is text", async ({ openPhone }) => {
   const storedValues = createStoredLedger([createExpense({ note: "=1+1" })]);
-  const phone = await openPhone({ ...ledgerOptions, storedValues });
+  const phone = await openPhone({ ...OPTIONS, storedValues });
   await selectTab(phone, "ledger:views.year");
   await phone.page.getByRole("button", { name: "CSV로 내보내기" }).click();
   await expect

@@ -1,4 +1,6 @@
-const DEV_PREMIUM_DURATION_MS = 30 * 24 * 60 * 60_000;
+import { millisecondsInDay } from "date-fns/constants";
+
+const DEV_PREMIUM_DURATION_MS = 30 * millisecondsInDay;
 const JOB_LIFETIME_MS = 30 * 60_000;
 
 /** The server's records, and the changes that must also reach open sockets. */

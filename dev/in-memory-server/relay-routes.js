@@ -4,7 +4,7 @@ import { requirePremium, requireSession } from "./guards";
 import { HttpError, parseRequest } from "./http-error";
 
 const MAX_PENDING_JOB_COUNT = 200;
-const QUEUE_FULL_RETRY_SECONDS = 10;
+const QUEUE_FULL_RETRY_SECONDS = 5;
 
 const pushSchema = z.strictObject({ id: z.guid(), ciphertext: z.base64().min(4).max(4096) });
 

@@ -1,7 +1,6 @@
-import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
-const DATE_INPUT_FORMAT = "yyyy-MM-dd";
+import { formatDay } from "@/jobs/work-day";
 
 function createElement(tagName, properties) {
   return Object.assign(document.createElement(tagName), properties);
@@ -28,8 +27,8 @@ function chooseDate({ date, maximumDate }) {
   const input = createElement("input", {
     type: "date",
     required: true,
-    value: format(date, DATE_INPUT_FORMAT),
-    max: maximumDate ? format(maximumDate, DATE_INPUT_FORMAT) : ""
+    value: formatDay(date),
+    max: maximumDate ? formatDay(maximumDate) : ""
   });
   const form = createElement("form", { method: "dialog" });
   form.append(input, createElement("button", { value: "confirm", textContent: "OK" }));

@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { getDayOfYear } from "date-fns/getDayOfYear";
 import { isMonday } from "date-fns/isMonday";
@@ -10,16 +11,15 @@ import { parseAddress } from "@/address/parse-address";
 import { createDestination, createOfferedJob, LEGS } from "@/jobs/job";
 import { formatDay, getWorkDay } from "@/jobs/work-day";
 import { groupEntries } from "@/ledger/entry";
+import { getMonth } from "@/ledger/ledger-dates";
 
 import { createOrder, formatRoadAddress } from "./orders";
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const WORK_DAY_START_HOUR = 6;
 const JOB_DAY_COUNT = 7;
 const JOBS_PER_DAY = 8;
-const JOB_INTERVAL_MS = 27 * MINUTE_MS;
-const LEG_DURATION_MS = 11 * MINUTE_MS;
+const JOB_INTERVAL_MS = 27 * millisecondsInMinute;
+const LEG_DURATION_MS = 11 * millisecondsInMinute;
 const LEDGER_MONTH_COUNT = 12;
 const SOURCE_APPS = ["baemin", "coupang", "baemin", "baemin", "coupang", "insung"];
 
@@ -55,7 +55,7 @@ function createDemoJob(jobIndex, time) {
 function createDemoJobs(time) {
   return Array.from({ length: JOB_DAY_COUNT * JOBS_PER_DAY }, (_, jobIndex) => {
     const dayOffset = Math.floor(jobIndex / JOBS_PER_DAY);
-    const ageMs = dayOffset * DAY_MS + ((jobIndex % JOBS_PER_DAY) + 1) * JOB_INTERVAL_MS;
+    const ageMs = dayOffset * millisecondsInDay + ((jobIndex % JOBS_PER_DAY) + 1) * JOB_INTERVAL_MS;
     return createDemoJob(jobIndex, time - ageMs);
   }).reverse();
 }
@@ -102,6 +102,6 @@ function createDemoEntries(time) {
 export function createDemoValues(time) {
   return Object.fromEntries([
     ...groupEntries(createDemoJobs(time), (job) => `jobs:${job.workDay}`),
-    ...groupEntries(createDemoEntries(time), (entry) => `ledger:${entry.date.slice(0, 7)}`)
+    ...groupEntries(createDemoEntries(time), (entry) => `ledger:${getMonth(entry.date)}`)
   ]);
 }

@@ -37,7 +37,7 @@ export function createOrder(orderIndex = 0, overrides = {}) {
   };
 }
 
-function formatNumber(mainNumber, subNumber) {
+function formatBuildingNumber(mainNumber, subNumber) {
   return subNumber ? `${mainNumber}-${subNumber}` : `${mainNumber}`;
 }
 
@@ -48,7 +48,7 @@ export function formatRegion({ province, district }) {
 
 /** "테헤란로 152" */
 export function formatStreet({ road, mainNumber, subNumber }) {
-  return `${road} ${formatNumber(mainNumber, subNumber)}`;
+  return `${road} ${formatBuildingNumber(mainNumber, subNumber)}`;
 }
 
 /** "서울 강남구 테헤란로 152" */
@@ -58,7 +58,7 @@ export function formatRoadAddress(building) {
 
 /** "서울 강남구 역삼동 737" */
 export function formatLotAddress(building) {
-  const lotNumber = formatNumber(building.lotMainNumber, building.lotSubNumber);
+  const lotNumber = formatBuildingNumber(building.lotMainNumber, building.lotSubNumber);
   return `${formatRegion(building)} ${building.dong} ${lotNumber}`;
 }
 

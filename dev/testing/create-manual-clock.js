@@ -7,7 +7,7 @@ const scheduleMacrotask = setImmediate;
 export const TEST_START_TIME = Date.parse("2026-10-14T12:00:00+09:00");
 
 /** Resolves after every promise that does not wait for the clock has settled. */
-export function settlePromises() {
+function settlePromises() {
   return new Promise((resolve) => scheduleMacrotask(resolve));
 }
 

@@ -12,7 +12,7 @@ const STORAGE_KEY = "account";
 
 const storedAccountSchema = z.object({ accountId: z.string() });
 
-const signedOutState = {
+const SIGNED_OUT_STATE = {
   accountId: null,
   isSignedIn: false,
   /** The server refused the token. Pairing, queue and entitlement wait for the next sign-in. */
@@ -25,7 +25,7 @@ const signedOutState = {
 
 export function createAccount(runtime) {
   const { services, persistence, deviceStatus, withErrorReporting } = runtime;
-  const store = createStore(() => signedOutState);
+  const store = createStore(() => SIGNED_OUT_STATE);
   const credentials = createCredentials(services);
   const { getToken } = credentials;
   const session = createSession(runtime, { store, credentials });
@@ -89,7 +89,7 @@ export function createAccount(runtime) {
   }
 
   function clearAccount() {
-    store.setState(signedOutState);
+    store.setState(SIGNED_OUT_STATE);
     return Promise.all([entitlement.clear(), persistence.removeValues([STORAGE_KEY])]);
   }
 

@@ -1,9 +1,11 @@
+import { millisecondsInHour } from "date-fns/constants";
 import { z } from "zod";
 
+import { clamp } from "@/math/clamp";
 import { createTimer } from "@/runtime/create-timer";
 
 const STORAGE_KEY = "entitlement";
-const REFRESH_INTERVAL_MS = 60 * 60_000;
+const REFRESH_INTERVAL_MS = millisecondsInHour;
 
 const entitlementSchema = z.object({ premium: z.boolean(), expiresAt: z.number().nullable() });
 
@@ -49,7 +51,7 @@ export function createEntitlement(runtime, { store, session }) {
   function scheduleRefresh() {
     const { entitlement } = store.getState();
     const remainingMs = entitlement?.premium ? calculateRemainingMs(entitlement) : Infinity;
-    refreshTimer.schedule(Math.max(0, Math.min(remainingMs, REFRESH_INTERVAL_MS)), refresh);
+    refreshTimer.schedule(clamp(remainingMs, 0, REFRESH_INTERVAL_MS), refresh);
   }
 
   /** Resolves to whether the server answered. It also runs at expiry, to find a renewal. */

@@ -1,8 +1,10 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { createAccountApi } from "@/api/account-api";
 import { settleRequest } from "@/api/settle-request";
 import { createTimer } from "@/runtime/create-timer";
 
-const RENEWAL_INTERVAL_MS = 24 * 60 * 60_000;
+const RENEWAL_INTERVAL_MS = millisecondsInDay;
 
 /** Sends requests with the session token, renews the token daily, and handles its refusal. */
 export function createSession(runtime, { store, credentials }) {

@@ -1,6 +1,7 @@
 import { getTownship } from "@/address/address";
 import { findPoint } from "@/address/packed-street";
 import { calculateDistanceMeters } from "@/geo/calculate-distance";
+import { clamp } from "@/math/clamp";
 
 const MAX_DISTANCE_METERS = 20_000;
 const MIN_RUNNER_UP_RATIO = 2;
@@ -70,5 +71,5 @@ function calculateGapMeters(firstBounds, secondBounds) {
 }
 
 function clampToBounds({ lat, lng }, { south, north, west, east }) {
-  return { lat: Math.min(Math.max(lat, south), north), lng: Math.min(Math.max(lng, west), east) };
+  return { lat: clamp(lat, south, north), lng: clamp(lng, west, east) };
 }

@@ -1,7 +1,6 @@
-import { formatISO } from "date-fns/formatISO";
 import { subDays } from "date-fns/subDays";
 
-import { getWorkDay } from "@/jobs/work-day";
+import { formatDay, getWorkDay } from "@/jobs/work-day";
 
 /** The platforms' own day, whatever the rider has chosen as the start of the work day. */
 const PLATFORM_DAY_START_HOUR = 6;
@@ -27,9 +26,7 @@ export function inferDate({ month, day, weekdayName }, capturedAt) {
   for (let yearOffset = 0; yearOffset < MAX_YEAR_COUNT; yearOffset += 1) {
     const date = new Date(capturedAt.getFullYear() - yearOffset, month - 1, day);
     const isValid = date.getMonth() === month - 1 && date <= capturedAt;
-    if (isValid && WEEKDAY_NAMES[date.getDay()] === weekdayName) {
-      return formatISO(date, { representation: "date" });
-    }
+    if (isValid && WEEKDAY_NAMES[date.getDay()] === weekdayName) return formatDay(date);
   }
   return null;
 }

@@ -1,7 +1,7 @@
 import { useController } from "react-hook-form";
 
 import { TextField } from "@/components/text-field";
-import { regroupTypedDigits } from "@/forms/group-digits";
+import { regroupTypedDigits } from "@/forms/regroup-typed-digits";
 
 /** The `TextField` props of the react-hook-form field `name`. `isAmount` groups typed digits. */
 export function useTextFieldProps({ control, name, isAmount = false }) {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { groupDigits } from "@/forms/group-digits";
+import { formatNumber } from "@/i18n/format";
 
 // A comma or space counts only between groups of three digits, so "12,5" is an error and never 125.
 const NUMBER_PATTERN = /^(?=\.?\d)(?:[1-9]\d{0,2}(?:(?:, ?| )\d{3})+|\d*)(?:\.(\d*))?$/;
@@ -28,7 +28,7 @@ export function createNumberSchema(t, options) {
     const { value, errorKey } = parseNumber(text, options);
     if (!errorKey) return value;
     const { min, max, fractionDigits } = options;
-    const limits = { min: groupDigits(min), max: groupDigits(max), fractionDigits };
+    const limits = { min: formatNumber(min), max: formatNumber(max), fractionDigits };
     context.addIssue({ code: "custom", message: t(errorKey, limits) });
     return z.NEVER;
   });

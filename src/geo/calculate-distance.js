@@ -1,5 +1,5 @@
 const EARTH_RADIUS_METERS = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function hasCoordinates(point) {
   return point?.lat != null && point.lng != null;

@@ -1,8 +1,9 @@
 import { format } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
 import { enUS } from "date-fns/locale/en-US";
 import { ko } from "date-fns/locale/ko";
 
-const MINUS_SIGN = "\u2212";
+export const MINUS_SIGN = "\u2212";
 const numberFormat = new Intl.NumberFormat("en-US", { maximumFractionDigits: 2 });
 
 const conventions = {
@@ -13,8 +14,7 @@ const conventions = {
     patterns: {
       date: "M월 d일",
       dateWithWeekday: "M월 d일 EEEE",
-      dateWithYear: "yyyy년 M월 d일",
-      month: "yyyy년 M월"
+      dateWithYear: "yyyy년 M월 d일"
     }
   },
   en: {
@@ -24,14 +24,17 @@ const conventions = {
     patterns: {
       date: "MMM d",
       dateWithWeekday: "EEE, MMM d",
-      dateWithYear: "MMM d, yyyy",
-      month: "MMMM yyyy"
+      dateWithYear: "MMM d, yyyy"
     }
   }
 };
 
+/** Both languages group digits alike: 12000 gives "12,000". At most two decimals are kept. */
+export function formatNumber(value) {
+  return numberFormat.format(value);
+}
+
 function createFormatters({ locale, addCurrency, unitSeparator, patterns }) {
-  const formatNumber = (value) => numberFormat.format(value);
   const formatPattern = (time, pattern) => format(time, pattern, { locale });
 
   function formatWon(amount) {
@@ -57,11 +60,10 @@ function createFormatters({ locale, addCurrency, unitSeparator, patterns }) {
     formatKilometers,
     formatDistance,
     formatPattern,
-    formatTime: (time) => formatPattern(time, "HH:mm"),
+    formatTime: (time) => lightFormat(time, "HH:mm"),
     formatDate: (time) => formatPattern(time, patterns.date),
     formatDateWithWeekday: (time) => formatPattern(time, patterns.dateWithWeekday),
-    formatDateWithYear: (time) => formatPattern(time, patterns.dateWithYear),
-    formatMonth: (time) => formatPattern(time, patterns.month)
+    formatDateWithYear: (time) => formatPattern(time, patterns.dateWithYear)
   };
 }
 

@@ -1,4 +1,5 @@
 import { listMonthDates } from "@/ledger/ledger-dates";
+import { clamp } from "@/math/clamp";
 
 const RATE_SCALE = 1_000_000;
 
@@ -31,7 +32,7 @@ export function calculateDailyTarget({ monthlyGoal, monthNet, remainingWorkDays 
 export function calculateRemainingWorkDays({ month, today, incomeDates, workDaysPerMonth }) {
   const workedDayCount = incomeDates.filter((date) => date < today).length;
   const calendarDayCount = listMonthDates(month).filter((date) => date >= today).length;
-  return Math.max(0, Math.min(workDaysPerMonth - workedDayCount, calendarDayCount));
+  return clamp(workDaysPerMonth - workedDayCount, 0, calendarDayCount);
 }
 
 /** Rounded, but 100 only once the goal is reached. Null without a goal. */

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { applyRows, collectRows } from "@/ledger/import-rows";
 import { getMonth } from "@/ledger/ledger-dates";
+import { createTimer } from "@/runtime/create-timer";
 
 /** The delivery apps whose income screen is known. */
 export const IMPORT_APP_IDS = ["baemin", "coupang"];
@@ -17,8 +18,8 @@ const INITIAL_STATE = { status: "idle", app: null, rows: [] };
 export function createIncomeImport(runtime, monthStorage) {
   const { services, notices, appSwitcher, screenMonitor, withErrorReporting } = runtime;
   const store = createStore(() => INITIAL_STATE);
+  const readTimer = createTimer(runtime);
   let unsubscribeFunctions = [];
-  let latestTimeoutId = 0;
 
   const returnAction = {
     labelKey: "ledger:import.returnAction",
@@ -26,7 +27,7 @@ export function createIncomeImport(runtime, monthStorage) {
   };
 
   function stopObserving() {
-    latestTimeoutId += 1;
+    readTimer.cancel();
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     unsubscribeFunctions = [];
     if (notices.store.getState().notice?.action === returnAction) notices.dismissNotice();
@@ -37,20 +38,17 @@ export function createIncomeImport(runtime, monthStorage) {
     store.setState({ status: "review" });
   }
 
-  const restartTimeout = withErrorReporting(async () => {
-    const timeoutId = ++latestTimeoutId;
-    await services.device.waitForDelay(READ_TIMEOUT_MS);
-    if (timeoutId !== latestTimeoutId) return;
+  function handleTimeout() {
     finishReading();
     notices.showNotice({ messageKey: "ledger:import.timeoutNotice", action: returnAction });
-  });
+  }
 
   function handleCapture({ screen }) {
     const previousRows = store.getState().rows;
     const rows = collectRows(previousRows, screen.incomeRows ?? []);
     if (rows === previousRows) return;
     store.setState({ rows });
-    restartTimeout();
+    readTimer.schedule(READ_TIMEOUT_MS, handleTimeout);
     notices.showNotice({
       messageKey: "ledger:import.progressNotice",
       params: { count: rows.length },
@@ -66,7 +64,7 @@ export function createIncomeImport(runtime, monthStorage) {
     const rows = previousState.app === app ? previousState.rows : [];
     store.setState({ status: "reading", app, rows });
     notices.showNotice({ messageKey: `ledger:import.instructions.${app}`, action: returnAction });
-    restartTimeout();
+    readTimer.schedule(READ_TIMEOUT_MS, handleTimeout);
     unsubscribeFunctions = [
       screenMonitor.observeApp(app, handleCapture),
       services.appState.subscribe(withErrorReporting((isActive) => isActive && finishReading()))

@@ -1,6 +1,5 @@
 import { createStore } from "zustand/vanilla";
 
-import { getWorkDay } from "@/jobs/work-day";
 import { createIncomeImport } from "@/ledger/create-income-import";
 import { createLedgerFiles } from "@/ledger/create-ledger-files";
 import { createMonthStorage } from "@/ledger/create-month-storage";
@@ -9,16 +8,14 @@ import { getMonth } from "@/ledger/ledger-dates";
 
 /** An action that writes resolves to `{}`, or to `{ error }` after changing nothing. */
 export function createLedger(runtime) {
-  const { services, settings, jobs } = runtime;
+  const { services, jobs } = runtime;
   const monthStorage = createMonthStorage(runtime);
   const incomeImport = createIncomeImport(runtime, monthStorage);
   /** The date that the ledger shows, and the work day on which it was selected. */
   const selectionStore = createStore(() => ({ date: null, selectedOn: null }));
 
   function load() {
-    const { workDayStartHour } = settings.store.getState();
-    const today = getWorkDay(services.clock.getTime(), workDayStartHour);
-    return monthStorage.loadMonths([getMonth(today)]);
+    return monthStorage.loadMonths([getMonth(jobs.store.getState().workDay)]);
   }
 
   function selectDate(date) {
@@ -32,7 +29,7 @@ export function createLedger(runtime) {
    * @param fields An entry without `source`, `sourceApp` and `updatedAt`.
    */
   function saveEntry(fields) {
-    return monthStorage.updateEntries([getMonth(fields.date)], (entries) => {
+    return monthStorage.updateEntryMonths(fields, (entries) => {
       const previousEntry = entries.find(({ id }) => id === fields.id);
       const source = getSourceAfterEdit(previousEntry, fields);
       const updatedAt = services.clock.getTime();
@@ -42,7 +39,7 @@ export function createLedger(runtime) {
   }
 
   function deleteEntry({ id, date }) {
-    return monthStorage.updateEntries([getMonth(date)], (entries) =>
+    return monthStorage.updateEntryMonths({ id, date }, (entries) =>
       entries.filter((entry) => entry.id !== id)
     );
   }

@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 
 import { entrySchema, groupEntries } from "@/ledger/entry";
 import { getMonth } from "@/ledger/ledger-dates";
+import { createSerialQueue } from "@/runtime/create-serial-queue";
 
 /** Android cannot read back a stored value above 2 MB. */
 export const MAX_ENTRIES_PER_MONTH = 2000;
@@ -25,14 +26,7 @@ const monthSchema = z.array(entrySchema);
  */
 export function createMonthStorage({ persistence }) {
   const store = createStore(() => INITIAL_STATE);
-  let latestTask = Promise.resolve();
-
-  function enqueueTask(task) {
-    const result = latestTask.then(task);
-    // The caller receives the rejection through `result`.
-    latestTask = result.catch(() => {});
-    return result;
-  }
+  const enqueue = createSerialQueue();
 
   /** Resolves to null when storage cannot list its keys. */
   async function listStoredMonths() {
@@ -80,13 +74,13 @@ export function createMonthStorage({ persistence }) {
     );
   }
 
-  async function commitEntries(entries) {
+  async function commitEntries(months, entries) {
     const { entriesByMonth } = store.getState();
     const groups = groupEntries(entries, ({ date }) => getMonth(date));
-    const unloadedMonth = [...groups.keys()].find((month) => !entriesByMonth[month]);
-    if (unloadedMonth) throw new Error(`Cannot write month ${unloadedMonth} before reading it`);
+    const otherMonth = [...groups.keys()].find((month) => !months.includes(month));
+    if (otherMonth) throw new Error(`Cannot write month ${otherMonth}: it is not in months`);
 
-    const changes = Object.keys(entriesByMonth)
+    const changes = months
       .map((month) => [month, groups.get(month) ?? []])
       .filter(([month, monthEntries]) => !shallow(monthEntries, entriesByMonth[month]));
     if (changes.length === 0) return {};
@@ -110,25 +104,40 @@ export function createMonthStorage({ persistence }) {
 
   /** Resolves to those of `months` that are unreadable. Each call tries such a month again. */
   function loadMonths(months) {
-    return enqueueTask(() => readMonths(months));
+    return enqueue(() => readMonths(months));
+  }
+
+  async function transformMonths(months, transform) {
+    const [month] = await readMonths(months);
+    if (month) return { error: { code: "monthUnreadable", month } };
+    const { entriesByMonth } = store.getState();
+    return commitEntries(months, transform(months.flatMap((month) => entriesByMonth[month])));
   }
 
   /**
-   * Loads `months`, then replaces all loaded entries with `transform(entries)`, or changes nothing.
+   * Loads the distinct `months`, then replaces their entries with `transform(entries)`, or changes
+   * nothing.
    *
    * @returns {Promise<{ error?: LedgerError }>}
    */
   function updateEntries(months, transform) {
-    return enqueueTask(async () => {
-      const [month] = await readMonths(months);
-      if (month) return { error: { code: "monthUnreadable", month } };
-      return commitEntries(transform(listLoadedEntries()));
+    return enqueue(() => transformMonths(months, transform));
+  }
+
+  /** `updateEntries` for the month of `date` and whichever loaded month holds the entry `id`. */
+  function updateEntryMonths({ id, date }, transform) {
+    return enqueue(() => {
+      const { entriesByMonth } = store.getState();
+      const previousMonths = Object.keys(entriesByMonth).filter((month) =>
+        entriesByMonth[month].some((entry) => entry.id === id)
+      );
+      return transformMonths([...new Set([getMonth(date), ...previousMonths])], transform);
     });
   }
 
   /** Empties `month` if it is still unreadable. Persistence keeps a copy of the stored text. */
   function clearUnreadableMonth(month) {
-    return enqueueTask(async () => {
+    return enqueue(async () => {
       if ((await readMonths([month])).length === 0) return {};
       // Without a successful read of storage, the month may be intact.
       if (!(await listStoredMonths())) return { error: { code: "storageUnreadable" } };
@@ -139,7 +148,7 @@ export function createMonthStorage({ persistence }) {
   }
 
   function reset() {
-    return enqueueTask(async () => {
+    return enqueue(async () => {
       await persistence.removeByPrefix(KEY_PREFIX);
       store.setState(INITIAL_STATE);
     });
@@ -151,6 +160,7 @@ export function createMonthStorage({ persistence }) {
     listLoadedEntries,
     loadMonths,
     updateEntries,
+    updateEntryMonths,
     clearUnreadableMonth,
     reset
   };

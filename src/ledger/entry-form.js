@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { groupDigits } from "@/forms/group-digits";
 import { createNumberSchema, createWonSchema } from "@/forms/number-schemas";
+import { formatNumber } from "@/i18n/format";
 import {
   CATEGORIES_BY_TYPE,
   MAX_AMOUNT,
@@ -65,7 +65,7 @@ export function createEntryFormValues({
     type,
     date,
     category: category ?? CATEGORIES_BY_TYPE[type][0],
-    amount: amount ? groupDigits(amount) : "",
+    amount: amount ? formatNumber(amount) : "",
     orderCount: String(orderCount ?? ""),
     distanceKm: String(distanceKm ?? ""),
     note: note ?? ""

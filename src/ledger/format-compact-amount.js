@@ -1,4 +1,4 @@
-import { groupDigits } from "@/forms/group-digits";
+import { formatNumber, MINUS_SIGN } from "@/i18n/format";
 
 const UNITS_BY_LANGUAGE = {
   ko: [
@@ -13,9 +13,9 @@ const UNITS_BY_LANGUAGE = {
 
 /** Three significant digits, for a calendar cell or a bar: 192,340 gives "19.2만" or "192k". */
 export function formatCompactAmount(amount, language) {
-  const sign = amount < 0 ? "\u2212" : "";
+  const sign = amount < 0 ? MINUS_SIGN : "";
   const magnitude = Math.abs(amount);
-  if (magnitude < 10_000) return sign + groupDigits(magnitude);
+  if (magnitude < 10_000) return sign + formatNumber(magnitude);
   const roundedMagnitude = Number(magnitude.toPrecision(3));
   const { size, suffix } = UNITS_BY_LANGUAGE[language].find(({ size }) => roundedMagnitude >= size);
   return sign + Number((roundedMagnitude / size).toPrecision(3)) + suffix;

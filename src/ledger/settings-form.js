@@ -1,12 +1,12 @@
 import { z } from "zod";
 
-import { groupDigits } from "@/forms/group-digits";
 import {
   convertRateToPercent,
   createNumberSchema,
   createRateSchema,
   createWonSchema
 } from "@/forms/number-schemas";
+import { formatNumber } from "@/i18n/format";
 import { MAX_AMOUNT } from "@/ledger/entry";
 
 /** Withholding with local tax: 2.2% on payments from 2027, 3.3% before. */
@@ -25,7 +25,7 @@ export function createSettingsFormSchema(t) {
 
 export function createSettingsFormValues(settings) {
   return {
-    monthlyGoal: settings.monthlyGoal ? groupDigits(settings.monthlyGoal) : "",
+    monthlyGoal: settings.monthlyGoal ? formatNumber(settings.monthlyGoal) : "",
     workDaysPerMonth: String(settings.workDaysPerMonth),
     taxRate: String(convertRateToPercent(settings.taxRate)),
     feeRate: String(convertRateToPercent(settings.feeRate))

@@ -6,7 +6,7 @@ import { describeNotice } from "@/overlays/notice/describe-notice";
 import { convertToObstacles } from "@/overlays/notice/notice-position";
 import { describeScan } from "@/overlays/scan/describe-scan";
 import { describeSticker } from "@/overlays/stickers/describe-sticker";
-import { layOutStickers } from "@/overlays/stickers/sticker-layout";
+import { layoutStickers } from "@/overlays/stickers/sticker-layout";
 import { describeVolume } from "@/overlays/volume/describe-volume";
 
 /**
@@ -18,7 +18,7 @@ export function describeOverlays(state) {
   const { panel, notice, metrics } = state;
   const hasStickers = state.isAssistantEnabled && (!panel || panel.type === "volume");
   const stickers = hasStickers ? state.stickers : [];
-  const stickerPositions = layOutStickers(stickers, metrics);
+  const stickerPositions = layoutStickers(stickers, metrics);
   const context = { ...state, stickerPositions };
   const jobBar = selectJobBar(state);
   const windows = [jobBar && describeJobBar(jobBar, context), panel && describePanel(context)];

@@ -1,4 +1,5 @@
 import { colors, fonts, gradients, radii, sizes, spacing } from "@/design/tokens";
+import { clamp } from "@/math/clamp";
 
 // The fields of an element are documented in modules/rider-assistant/README.md.
 
@@ -100,8 +101,8 @@ export function estimateTextWidth(text, fontSize) {
  */
 export function createFittedText(text, { availableWidth, fontSize, minFontSize, ...fields }) {
   const fittingSize = availableWidth / estimateTextWidth(text, 1);
-  const fittedSize = Math.max(minFontSize, Math.min(fontSize, Math.floor(fittingSize)));
-  const maxFontScale = Math.max(1, Math.min(MAX_FONT_SCALE, fittingSize / fittedSize));
+  const fittedSize = clamp(Math.floor(fittingSize), minFontSize, fontSize);
+  const maxFontScale = clamp(fittingSize / fittedSize, 1, MAX_FONT_SCALE);
   const maxLines = fittingSize < minFontSize ? 2 : 1;
   return createText(text, { fontSize: fittedSize, maxFontScale, maxLines, ...fields });
 }

@@ -1,8 +1,6 @@
-const SCREEN_MARGIN = 8;
+import { clamp } from "@/math/clamp";
 
-export function clamp(value, minimum, maximum) {
-  return Math.max(minimum, Math.min(value, maximum));
-}
+const SCREEN_MARGIN = 8;
 
 /** The rectangle, in dp, that is clear of the system bars and the screen margin. */
 export function getSafeArea(metrics) {
@@ -15,8 +13,12 @@ export function getSafeArea(metrics) {
 
 /** Converts node `bounds` in pixels to a rectangle in dp. */
 export function convertBounds(bounds, density) {
-  const [left, top, right, bottom] = bounds.map((pixels) => pixels / density);
-  return { left, top, right, bottom };
+  return {
+    left: bounds[0] / density,
+    top: bounds[1] / density,
+    right: bounds[2] / density,
+    bottom: bounds[3] / density
+  };
 }
 
 /**

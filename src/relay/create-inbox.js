@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants";
 import { z } from "zod";
 
 import { findStopToOpen, isUpdateExpired, mergeUpdates, relayedStopSchema } from "@/relay/update";
@@ -5,7 +6,7 @@ import { createTimer } from "@/runtime/create-timer";
 
 const VERSIONS_KEY = "relay:versions";
 const STOP_KEY = "relay:stop";
-const STOP_LIFETIME_MS = 12 * 60 * 60_000;
+const STOP_LIFETIME_MS = 12 * millisecondsInHour;
 
 const versionsSchema = z.record(z.string(), z.int());
 const receivedSchema = z.object({

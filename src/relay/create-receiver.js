@@ -67,7 +67,8 @@ export function createReceiver(runtime, { store, inbox, getCipher }) {
     if (catchUpCount > 0) return;
     const jobsById = new Map(bufferedJobs.map((job) => [job.id, job]));
     bufferedJobs = [];
-    await applyJobs([...jobsById.values()].sort((a, b) => a.sequenceNumber - b.sequenceNumber));
+    const jobs = [...jobsById.values()];
+    await applyJobs(jobs.sort((first, second) => first.sequenceNumber - second.sequenceNumber));
   }
 
   return { receiveJob, catchUp, stop: retryTimer.cancel };

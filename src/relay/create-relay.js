@@ -11,7 +11,7 @@ import { findStopToOpen } from "@/relay/update";
 import { createUpdateCipher } from "@/relay/update-cipher";
 import { subscribeToChange } from "@/state/subscribe-to-change";
 
-const initialState = {
+const INITIAL_STATE = {
   partner: null,
   /** `{ code, expiresAt, isExpired }` on the phone that requested one. */
   pairingCode: null,
@@ -28,7 +28,7 @@ const initialState = {
 /** Two-phone mode: pairing, the delivery phone's queue and the navigation phone's inbox. */
 export function createRelay(runtime) {
   const { services, account, settings, deviceStatus, notices, withErrorReporting } = runtime;
-  const store = createStore(() => initialState);
+  const store = createStore(() => INITIAL_STATE);
   const pairing = createPairing(runtime, { store });
   const queue = createQueue(runtime, { store });
   const inbox = createInbox(runtime, { store });
@@ -147,15 +147,15 @@ export function createRelay(runtime) {
   }
 
   function start() {
-    const subscribe = (feature, selector, listener) =>
-      subscribeToChange(feature.store, selector, withErrorReporting(listener));
+    const subscribe = (source, selector, listener) =>
+      subscribeToChange(source, selector, withErrorReporting(listener));
     const unsubscribeFunctions = [
-      subscribe({ store }, (state) => getPairingKey(state.partner), handlePairingChange),
-      subscribe({ store }, (state) => state.isTransferActive, handleTransferChange),
-      subscribe(account, (state) => state.accountId, handleAccountChange),
-      subscribe(account, (state) => state.isSignedIn, handleSignInChange),
-      subscribe(deviceStatus, (state) => state.isOnline, handleOnlineChange),
-      subscribe(deviceStatus, (state) => state.isAppActive, handleAppStateChange),
+      subscribe(store, (state) => getPairingKey(state.partner), handlePairingChange),
+      subscribe(store, (state) => state.isTransferActive, handleTransferChange),
+      subscribe(account.store, (state) => state.accountId, handleAccountChange),
+      subscribe(account.store, (state) => state.isSignedIn, handleSignInChange),
+      subscribe(deviceStatus.store, (state) => state.isOnline, handleOnlineChange),
+      subscribe(deviceStatus.store, (state) => state.isAppActive, handleAppStateChange),
       ...[store, account.store, settings.store, deviceStatus.store].map((dependency) =>
         dependency.subscribe(withErrorReporting(updateActivity))
       )

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { addressSchema, isSameAddress } from "@/address/address";
+import { LEGS } from "@/jobs/job";
 
 export const UPDATE_LIFETIME_MS = 30 * 60_000;
 
@@ -8,7 +9,7 @@ export const UPDATE_LIFETIME_MS = 30 * 60_000;
 export const relayedStopSchema = z.object({
   id: z.string(),
   jobId: z.string(),
-  leg: z.enum(["pickup", "delivery"]),
+  leg: z.enum(LEGS),
   sourceApp: z.string(),
   fee: z.number().nullable(),
   address: addressSchema.nullable(),

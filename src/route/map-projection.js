@@ -1,4 +1,5 @@
-import { calculateDistanceMeters } from "@/geo/calculate-distance";
+import { calculateDistanceMeters, RADIANS_PER_DEGREE } from "@/geo/calculate-distance";
+import { clamp } from "@/math/clamp";
 
 /**
  * Web Mercator, as the tile map uses it: the world is 256 dp wide at zoom 0.
@@ -12,15 +13,10 @@ export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 19;
 const MAX_FITTED_ZOOM = 16;
 const BASE_WORLD_SIZE = 256;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const SCALE_FACTORS = [5, 2, 1];
 
 function getWorldSize(zoom) {
   return BASE_WORLD_SIZE * 2 ** zoom;
-}
-
-function clampZoom(zoom, maxZoom = MAX_ZOOM) {
-  return Math.min(Math.max(zoom, MIN_ZOOM), maxZoom);
 }
 
 /** In dp from the world's north-west corner. */
@@ -53,7 +49,7 @@ export function moveCamera({ center, zoom }, { x = 0, y = 0, scale = 1 }) {
   const point = projectToWorld(center, zoom);
   return {
     center: unprojectFromWorld({ x: point.x - x, y: point.y - y }, zoom),
-    zoom: clampZoom(zoom + Math.log2(scale))
+    zoom: clamp(zoom + Math.log2(scale), MIN_ZOOM, MAX_ZOOM)
   };
 }
 
@@ -80,7 +76,7 @@ export function fitCamera(coordinates, viewport, padding, focus) {
   const y = fitAxis("y", viewport.height - padding.top - padding.bottom);
   const camera = {
     center: unprojectFromWorld({ x: x.middle, y: y.middle }, 0),
-    zoom: clampZoom(Math.min(x.zoom, y.zoom), MAX_FITTED_ZOOM)
+    zoom: clamp(Math.min(x.zoom, y.zoom), MIN_ZOOM, MAX_FITTED_ZOOM)
   };
   return moveCamera(camera, { y: (padding.top - padding.bottom) / 2 });
 }

@@ -3,7 +3,7 @@ import { NAVIGATION_APP_IDS, NAVIGATION_APP_PACKAGES } from "@/guidance/navigati
 
 export const GOTJANG_PACKAGE = "app.gotjang";
 export const AGENCY_PACKAGE = "com.example.agency";
-export const MESSENGER_PACKAGE = "com.example.messenger";
+const MESSENGER_PACKAGE = "com.example.messenger";
 export const SYSTEM_SETTINGS_PACKAGE = "com.android.settings";
 
 /** Package names by the short IDs that the simulator's functions also accept. */
@@ -41,8 +41,4 @@ export const CATALOG_PACKAGES = Object.keys(APP_LABELS);
 
 export function getAppLabel(packageName) {
   return APP_LABELS[packageName] ?? packageName;
-}
-
-export function findNavigationApp(packageName) {
-  return NAVIGATION_APP_IDS.find((id) => NAVIGATION_APP_PACKAGES[id].includes(packageName)) ?? null;
 }

@@ -1,6 +1,4 @@
-import { format } from "date-fns/format";
-import { subDays } from "date-fns/subDays";
-import { subHours } from "date-fns/subHours";
+import { getPlatformDay } from "@/delivery-apps/income-dates";
 
 import { createOrder } from "../orders";
 import { formatCoupangOfferSummary } from "../screens/build-coupang-screen";
@@ -9,7 +7,6 @@ import { createOffer, reduceDeliveryApp } from "./delivery-app-state";
 const COUNTDOWN_INTERVAL_MS = 1000;
 const OUTCOME_DURATION_MS = 400;
 const INCOME_LOADING_DURATION_MS = 400;
-const EARNING_DAY_START_HOUR = 6;
 const INCOME_DAY_COUNT = 7;
 
 function formatOfferNotification(app, offer) {
@@ -19,10 +16,9 @@ function formatOfferNotification(app, offer) {
 }
 
 export function createIncomeRows(time) {
-  const earningDay = subHours(time, EARNING_DAY_START_HOUR);
   return Array.from({ length: INCOME_DAY_COUNT }, (_, dayOffset) => {
     const orderCount = 17 + ((dayOffset * 5) % 12);
-    const date = format(subDays(earningDay, dayOffset), "yyyy-MM-dd");
+    const date = getPlatformDay(time, dayOffset);
     return { date, orderCount, amount: orderCount * 3700 };
   });
 }

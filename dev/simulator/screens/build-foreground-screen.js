@@ -1,6 +1,7 @@
 import { findDeliveryApp } from "@/delivery-apps/delivery-apps";
+import { isNavigationPackage } from "@/overlays/is-navigation-package";
 
-import { AGENCY_PACKAGE, findNavigationApp, getAppLabel } from "../apps/app-catalog";
+import { AGENCY_PACKAGE, getAppLabel } from "../apps/app-catalog";
 import { buildAgencyScreen } from "./build-agency-screen";
 import { buildBaeminScreen } from "./build-baemin-screen";
 import { buildCoupangScreen } from "./build-coupang-screen";
@@ -22,7 +23,7 @@ export function buildForegroundScreen(state) {
   const app = findDeliveryApp(packageName);
   if (app) return deliveryScreenBuilders[app](state.deliveryApps[app], display);
   if (packageName === AGENCY_PACKAGE) return buildAgencyScreen(state.agency, display);
-  if (findNavigationApp(packageName)) {
+  if (isNavigationPackage(packageName)) {
     const { routes, hasStartButton } = state;
     const route = routes[packageName];
     return buildNavigationScreen({ packageName, route, hasStartButton }, display);

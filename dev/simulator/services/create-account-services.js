@@ -1,6 +1,9 @@
 import { AxiosError } from "axios";
+import { millisecondsInDay } from "date-fns/constants";
 
-const SUBSCRIPTION_DURATION_MS = 30 * 24 * 60 * 60_000;
+import { withBearerToken } from "@/api/with-bearer-token";
+
+const SUBSCRIPTION_DURATION_MS = 30 * millisecondsInDay;
 
 /** Answers with the token of a test login, which only the dev servers accept. */
 export function createSignIn({ store, process, clock }) {
@@ -28,10 +31,7 @@ export function createBilling({ store, process, records, clock }, http) {
   }
 
   const entitlementSources = {
-    async server(sessionToken) {
-      const headers = { Authorization: `Bearer ${sessionToken}` };
-      return (await http.get("/entitlement", { headers })).data;
-    },
+    server: async (token) => (await http.get("/entitlement", withBearerToken(token))).data,
     premium: () => ({ premium: true, expiresAt: getExpiry(SUBSCRIPTION_DURATION_MS) }),
     free: () => ({ premium: false, expiresAt: null }),
     expired: () => ({ premium: false, expiresAt: getExpiry(-SUBSCRIPTION_DURATION_MS) }),

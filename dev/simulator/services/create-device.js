@@ -1,5 +1,7 @@
 import { shallow } from "zustand/shallow";
 
+import { clamp } from "@/math/clamp";
+
 import { getAppLabel, GOTJANG_PACKAGE, SYSTEM_SETTINGS_PACKAGE } from "../apps/app-catalog";
 import { createAppIconUri } from "../apps/create-app-icon-uri";
 import { hasScreenChanged } from "../create-window-manager";
@@ -88,7 +90,7 @@ export function createDevice(context) {
   function adjustVolume({ stream, direction }) {
     const { volume } = store.getState();
     const maxIndex = MAX_VOLUME_INDEX[stream];
-    const index = Math.min(maxIndex, Math.max(0, volume[stream] + direction));
+    const index = clamp(volume[stream] + direction, 0, maxIndex);
     store.setState({ volume: { ...volume, [stream]: index } });
     return { index, maxIndex };
   }

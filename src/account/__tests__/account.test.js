@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { disableTimers } from "../../../dev/testing/disable-timers";
 import { getNoticeKey } from "../../../dev/testing/job-queries";
 import { startTestPhone } from "../../../dev/testing/start-test-phone";
@@ -7,8 +9,6 @@ import {
   startPairedPhones,
   startSignedInPhone
 } from "../../../dev/testing/two-phones";
-
-const HOUR_MS = 60 * 60_000;
 
 disableTimers();
 
@@ -20,7 +20,7 @@ describe("sign-in", () => {
   test("a phone that skips it sends no request", async () => {
     const phone = await startTestPhone();
 
-    await phone.advance(2 * HOUR_MS);
+    await phone.advance(2 * millisecondsInHour);
 
     expect(phone.server.requests).toEqual([]);
   });
@@ -63,7 +63,7 @@ describe("session", () => {
     const phone = await startSignedInPhone();
     const firstToken = phone.runtime.account.getToken();
 
-    await phone.advance(24 * HOUR_MS);
+    await phone.advance(24 * millisecondsInHour);
 
     expect(phone.runtime.account.getToken()).not.toBe(firstToken);
     expect(getAccountState(phone).isSignedIn).toBe(true);
@@ -151,10 +151,10 @@ describe("premium", () => {
   }
 
   test("holds without a network until its expiry, then ends with a notice", async () => {
-    const phone = await startPhoneWithPremiumFor(2.5 * HOUR_MS);
+    const phone = await startPhoneWithPremiumFor(2.5 * millisecondsInHour);
     await setOnline(phone, false);
     await phone.restart();
-    await phone.advance(2.5 * HOUR_MS - 1);
+    await phone.advance(2.5 * millisecondsInHour - 1);
     expect(getAccountState(phone).isPremium).toBe(true);
 
     await phone.advance(1);
@@ -164,19 +164,19 @@ describe("premium", () => {
   });
 
   test("continues without a gap when it was renewed before its expiry", async () => {
-    const phone = await startPhoneWithPremiumFor(HOUR_MS / 2);
-    phone.server.setPremiumUntil("rider-a", phone.clock.getTime() + 48 * HOUR_MS);
+    const phone = await startPhoneWithPremiumFor(millisecondsInHour / 2);
+    phone.server.setPremiumUntil("rider-a", phone.clock.getTime() + 48 * millisecondsInHour);
 
-    await phone.advance(HOUR_MS);
+    await phone.advance(millisecondsInHour);
 
     expect(getAccountState(phone).isPremium).toBe(true);
     expect(phone.simulator.records.notifications).toEqual([]);
   });
 
   test("that ended while the app was not running is reported once", async () => {
-    const phone = await startPhoneWithPremiumFor(HOUR_MS);
+    const phone = await startPhoneWithPremiumFor(millisecondsInHour);
     phone.simulator.killProcess();
-    await phone.advance(2 * HOUR_MS);
+    await phone.advance(2 * millisecondsInHour);
 
     await phone.restart();
     await phone.restart();
@@ -188,7 +188,7 @@ describe("premium", () => {
   test("starts when the rider returns from the store", async () => {
     const phone = await startSignedInPhone({ state: { testLogin: "free-rider" } });
     await phone.perform(() => phone.simulator.openApp("messenger"));
-    phone.server.setPremiumUntil("free-rider", phone.clock.getTime() + HOUR_MS);
+    phone.server.setPremiumUntil("free-rider", phone.clock.getTime() + millisecondsInHour);
 
     await phone.perform(() => phone.simulator.openApp("gotjang"));
 

@@ -1,7 +1,7 @@
 import { colors, gradients, tones } from "@/design/tokens";
 
 // WCAG 2.2, success criterion 1.4.3.
-const MINIMUM_CONTRAST = 4.5;
+const MIN_CONTRAST = 4.5;
 
 function parseChannels(hexColor) {
   return hexColor.match(/\w\w/g).map((channel) => parseInt(channel, 16) / 255);
@@ -34,5 +34,5 @@ test.each([
   ...gradients.primary.map((color) => [colors.white, color]),
   ...["pickup", "delivery", "danger"].map((name) => [colors.textOnAccent, colors[name]])
 ])("text in %s is readable on %s", (foreground, background) => {
-  expect(calculateContrast(foreground, background)).toBeGreaterThanOrEqual(MINIMUM_CONTRAST);
+  expect(calculateContrast(foreground, background)).toBeGreaterThanOrEqual(MIN_CONTRAST);
 });

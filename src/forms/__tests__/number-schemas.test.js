@@ -15,7 +15,7 @@ function getErrorMessage(schema, text) {
 describe("createWonSchema", () => {
   const schema = createWonSchema(t, { min: 1, max: 100_000 });
 
-  it.each([
+  test.each([
     "12000",
     "12,000",
     "12000원",
@@ -34,7 +34,7 @@ describe("createWonSchema", () => {
     expect(schema.parse(text)).toBe(12_000);
   });
 
-  it.each([
+  test.each([
     ["", "Enter a number"],
     ["원", "Use digits only"],
     [".", "Use digits only"],
@@ -54,7 +54,7 @@ describe("createWonSchema", () => {
     expect(getErrorMessage(schema, text)).toBe(expectedMessage);
   });
 
-  it("includes both limits", () => {
+  test("includes both limits", () => {
     expect(["1", "100,000"].map((text) => schema.parse(text))).toEqual([1, 100_000]);
   });
 });
@@ -63,7 +63,7 @@ describe("createNumberSchema", () => {
   const options = { min: 0.1, max: 2000, fractionDigits: 2, unitPattern: /km$/i };
   const schema = createNumberSchema(t, options);
 
-  it.each([
+  test.each([
     ["86.4", 86.4],
     ["86.4 KM", 86.4],
     ["８６．４㎞", 86.4],
@@ -74,15 +74,15 @@ describe("createNumberSchema", () => {
     expect(schema.parse(text)).toBe(expectedValue);
   });
 
-  it("does not drop a decimal comma", () => {
+  test("does not drop a decimal comma", () => {
     expect(schema.safeParse("12,5").success).toBe(false);
   });
 
-  it("limits the decimal places", () => {
+  test("limits the decimal places", () => {
     expect(getErrorMessage(schema, "1.234")).toBe("Use at most 2 decimal places");
   });
 
-  it("returns emptyValue for a blank field", () => {
+  test("returns emptyValue for a blank field", () => {
     expect(createNumberSchema(t, { ...options, emptyValue: null }).parse("  ")).toBeNull();
   });
 });
@@ -90,7 +90,7 @@ describe("createNumberSchema", () => {
 describe("createRateSchema", () => {
   const schema = createRateSchema(t, { maxPercent: 50 });
 
-  it.each([
+  test.each([
     ["3.3", 0.033],
     ["2.2％", 0.022],
     ["50 %", 0.5],
@@ -99,11 +99,11 @@ describe("createRateSchema", () => {
     expect(schema.parse(text)).toBe(expectedRate);
   });
 
-  it("rejects a percentage above the limit", () => {
+  test("rejects a percentage above the limit", () => {
     expect(getErrorMessage(schema, "50.01")).toBe("Enter a number from 0 to 50");
   });
 
-  it("converts every allowed percentage to a rate and back without drift", () => {
+  test("converts every allowed percentage to a rate and back without drift", () => {
     const texts = Array.from({ length: 5001 }, (_, index) => String(index / 100));
     expect(texts.map((text) => String(convertRateToPercent(schema.parse(text))))).toEqual(texts);
   });

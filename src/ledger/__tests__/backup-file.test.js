@@ -14,7 +14,7 @@ const entries = [
 ];
 const text = formatBackup(entries, createdAt);
 
-it.each([
+test.each([
   ["as written", text],
   ["with a byte-order mark", `\ufeff${text}`],
   ["with CRLF line endings", text.replaceAll("\n", "\r\n")],
@@ -25,7 +25,7 @@ it.each([
   expect(parseBackup(savedText)).toEqual({ entries, createdAt });
 });
 
-it.each([
+test.each([
   ["an empty file", "", "backupForeign"],
   ["a CSV export", "날짜,구분\r\n2027-01-21,수입", "backupForeign"],
   ["JSON of another app", '{"version":1,"entries":[]}', "backupForeign"],
@@ -40,7 +40,7 @@ it.each([
   expect(parseBackup(savedText)).toEqual({ error: { code } });
 });
 
-it.each([
+test.each([
   ["a date that does not exist", { date: "2027-02-30" }],
   ["an unsupported year", { date: "0027-01-21" }],
   ["a negative amount", { amount: -1 }],

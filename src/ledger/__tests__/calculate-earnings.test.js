@@ -11,26 +11,26 @@ import {
 describe("calculateNetIncome", () => {
   const month = { income: 3_000_000, expenses: 400_000, taxRate: 0.033 };
 
-  it("subtracts the fee, the tax and the expenses", () => {
+  test("subtracts the fee, the tax and the expenses", () => {
     expect(calculateNetIncome({ ...month, feeRate: 0.03 })).toBe(2_411_000);
   });
 
-  it("subtracts only the tax and the expenses without a fee", () => {
+  test("subtracts only the tax and the expenses without a fee", () => {
     expect(calculateNetIncome({ ...month, feeRate: 0 })).toBe(2_501_000);
   });
 
-  it("is negative when expenses exceed income", () => {
+  test("is negative when expenses exceed income", () => {
     expect(calculateNetIncome({ ...month, income: 0, feeRate: 0 })).toBe(-400_000);
   });
 });
 
 describe("calculateDeduction", () => {
-  it("rounds an exact half up where floating point falls just below it", () => {
+  test("rounds an exact half up where floating point falls just below it", () => {
     // 1500 * 0.009 evaluates to 13.499999999999998.
     expect(calculateDeduction(1500, 0.009)).toBe(14);
   });
 
-  it("is within half a won of the exact product", () => {
+  test("is within half a won of the exact product", () => {
     const incomes = fc.integer({ min: 0, max: 2_000_000_000 });
     fc.assert(
       fc.property(incomes, fc.integer({ min: 0, max: 5000 }), (income, basisPoints) => {
@@ -42,7 +42,7 @@ describe("calculateDeduction", () => {
 });
 
 describe("calculateDailyTarget", () => {
-  it.each([
+  test.each([
     ["rounds up", 2_411_000, 7, 155_572],
     ["is zero once the goal is reached", 3_600_000, 7, 0],
     ["includes a loss", -500_000, 20, 200_000],
@@ -56,7 +56,7 @@ describe("calculateDailyTarget", () => {
 describe("calculateRemainingWorkDays", () => {
   const incomeDates = ["2028-02-01", "2028-02-02", "2028-02-03"];
 
-  it.each([
+  test.each([
     ["subtracts earlier days with income, but not today", "2028-02-03", 24, 22],
     ["is at most the calendar days left, including today", "2028-02-28", 24, 2],
     ["is never negative", "2028-02-10", 2, 0],
@@ -69,7 +69,7 @@ describe("calculateRemainingWorkDays", () => {
 });
 
 describe("calculateGoalPercent", () => {
-  it.each([
+  test.each([
     [3_500_000, 2_411_000, 69],
     [3_500_000, 3_499_999, 99],
     [3_500_000, 4_200_000, 120],

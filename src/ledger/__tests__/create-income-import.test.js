@@ -29,21 +29,21 @@ function saveRows(phone, dates = listReadDates(phone)) {
 }
 
 describe("reading", () => {
-  it("opens the delivery app and says which screen to go to", async () => {
+  test("opens the delivery app and says which screen to go to", async () => {
     const phone = await startLedgerPhone();
     await startReading(phone, "baemin");
     expect(phone.simulator.getState().foregroundPackage).toBe("com.woowahan.bros");
     expect(getNoticeKey(phone)).toBe("ledger:import.instructions.baemin");
   });
 
-  it("collects each row once as the rider scrolls, and writes nothing", async () => {
+  test("collects each row once as the rider scrolls, and writes nothing", async () => {
     const phone = await startLedgerPhone();
     await readPages(phone, "coupang", [0, 1, 0]);
     expect(getImportState(phone).rows).toEqual(phone.simulator.coupang.getState().incomeRows);
     expect(listStoredEntries(phone)).toEqual([]);
   });
 
-  it("reports progress in a notice whose action returns to the review", async () => {
+  test("reports progress in a notice whose action returns to the review", async () => {
     const phone = await startLedgerPhone();
     await startReading(phone, "coupang");
     await phone.perform(phone.simulator.coupang.showIncomePage);
@@ -54,7 +54,7 @@ describe("reading", () => {
     expect(getImportState(phone).status).toBe("review");
   });
 
-  it("observes only that app with the master switch off, and none after the return", async () => {
+  test("observes only that app with the master switch off, and none after the return", async () => {
     const phone = await startLedgerPhone([], { settings: { isAssistantEnabled: false } });
     await startReading(phone, "baemin");
     expect(phone.simulator.getState().observedPackages).toEqual(["com.woowahan.bros"]);
@@ -63,7 +63,7 @@ describe("reading", () => {
     expect(phone.simulator.getState().observedPackages).toEqual([]);
   });
 
-  it("stops after the timeout", async () => {
+  test("stops after the timeout", async () => {
     const phone = await startLedgerPhone();
     await startReading(phone, "coupang");
     await phone.advance(READ_TIMEOUT_MS);
@@ -72,7 +72,7 @@ describe("reading", () => {
     expect(getNoticeKey(phone)).toBe("ledger:import.timeoutNotice");
   });
 
-  it("restarts the timeout with each new row", async () => {
+  test("restarts the timeout with each new row", async () => {
     const phone = await startLedgerPhone();
     await startReading(phone, "coupang");
     await phone.advance(READ_TIMEOUT_MS / 2);
@@ -80,14 +80,14 @@ describe("reading", () => {
     expect(getImportState(phone).status).toBe("reading");
   });
 
-  it("keeps the rows when the rider goes back for more", async () => {
+  test("keeps the rows when the rider goes back for more", async () => {
     const phone = await startLedgerPhone();
     await readPages(phone, "coupang", [0]);
     await readPages(phone, "coupang", [1]);
     expect(listReadDates(phone)).toHaveLength(7);
   });
 
-  it("does not start when the app is not installed", async () => {
+  test("does not start when the app is not installed", async () => {
     const phone = await startLedgerPhone();
     phone.simulator.setAppInstalled("baemin", false);
     await startReading(phone, "baemin");
@@ -95,14 +95,14 @@ describe("reading", () => {
     expect(getNoticeKey(phone)).toBe("notices:appNotInstalled");
   });
 
-  it("ignores the zeros that Baemin shows while loading", async () => {
+  test("ignores the zeros that Baemin shows while loading", async () => {
     const phone = await startLedgerPhone();
     await startReading(phone, "baemin");
     await phone.perform(phone.simulator.baemin.showIncomePage, 300);
     expect(listReadDates(phone)).toEqual([]);
   });
 
-  it("dates Baemin's tabs by the day that began at 06:00", async () => {
+  test("dates Baemin's tabs by the day that began at 06:00", async () => {
     const phone = await startLedgerPhone([], { time: Date.parse("2027-01-01T05:30:00+09:00") });
     await readPages(phone, "baemin", [0, 1]);
     expect(listReadDates(phone)).toEqual(["2026-12-31", "2026-12-30"]);
@@ -110,7 +110,7 @@ describe("reading", () => {
 });
 
 describe("saving", () => {
-  it("puts rows without a year on both sides of New Year", async () => {
+  test("puts rows without a year on both sides of New Year", async () => {
     const phone = await startLedgerPhone([], { time: Date.parse("2027-01-02T12:00:00+09:00") });
     await readPages(phone, "coupang", [0]);
     await saveRows(phone);
@@ -118,7 +118,7 @@ describe("saving", () => {
     expect(dates.sort()).toEqual(["2026-12-30", "2026-12-31", "2027-01-01", "2027-01-02"]);
   });
 
-  it("writes only the selected dates", async () => {
+  test("writes only the selected dates", async () => {
     const phone = await startLedgerPhone();
     await readPages(phone, "baemin", [0, 1]);
     await saveRows(phone, ["2027-01-21"]);
@@ -128,7 +128,7 @@ describe("saving", () => {
     ]);
   });
 
-  it("writes each day once when confirmed twice at once", async () => {
+  test("writes each day once when confirmed twice at once", async () => {
     const phone = await startLedgerPhone();
     await readPages(phone, "coupang", [0]);
     const confirm = () => phone.runtime.ledger.incomeImport.saveRows(listReadDates(phone));
@@ -136,7 +136,7 @@ describe("saving", () => {
     expect(listStoredEntries(phone)).toHaveLength(4);
   });
 
-  it("replaces the same app and date, keeping its note and the other app's entry", async () => {
+  test("replaces the same app and date, keeping its note and the other app's entry", async () => {
     const previous = createImportedEntry({ date: "2027-01-22", amount: 1000, note: "폭설" });
     const otherApp = createImportedEntry({ date: "2027-01-22", sourceApp: "coupang" });
     const phone = await startLedgerPhone([previous, otherApp]);

@@ -28,7 +28,7 @@ async function restoreBackup(phone, file) {
 }
 
 describe("backup", () => {
-  it("carries every month to another phone", async () => {
+  test("carries every month to another phone", async () => {
     const oldPhone = await startLedgerPhone(entries);
     await oldPhone.perform(oldPhone.runtime.ledger.shareBackup);
     const [{ fileName, text }] = oldPhone.simulator.records.sharedFiles;
@@ -39,14 +39,14 @@ describe("backup", () => {
     expect(listStoredEntries(newPhone)).toEqual(entries);
   });
 
-  it("shares the readable months and names an unreadable one", async () => {
+  test("shares the readable months and names an unreadable one", async () => {
     const phone = await startLedgerPhone(entries, { state: damagedMonthState });
     const { error } = await phone.perform(phone.runtime.ledger.shareBackup);
     expect(error).toEqual({ code: "backupIncomplete", month: "2026-05" });
     expect(JSON.parse(phone.simulator.records.sharedFiles[0].text).entries).toHaveLength(3);
   });
 
-  it.each([
+  test.each([
     ["an empty ledger", [], {}, "nothingToBackUp"],
     ["storage that cannot be read", entries, { areStorageReadsFailing: true }, "storageUnreadable"]
   ])("shares no file for %s", async (_, storedEntries, state, code) => {
@@ -58,35 +58,35 @@ describe("backup", () => {
 });
 
 describe("restore", () => {
-  it("counts the changes and writes nothing before confirmation", async () => {
+  test("counts the changes and writes nothing before confirmation", async () => {
     const phone = await startLedgerPhone([entries[0]]);
     const { backup } = await pickBackup(phone, backupFile);
     expect(backup).toMatchObject({ addedCount: 2, updatedCount: 0, keptCount: 1 });
     expect(listStoredEntries(phone)).toEqual([entries[0]]);
   });
 
-  it("adds nothing the second time", async () => {
+  test("adds nothing the second time", async () => {
     const phone = await startLedgerPhone();
     await restoreBackup(phone, backupFile);
     await restoreBackup(phone, backupFile);
     expect(listStoredEntries(phone)).toEqual(entries);
   });
 
-  it("does not double an entry that has since moved to a month that is not loaded", async () => {
+  test("does not double an entry that has since moved to a month that is not loaded", async () => {
     const movedEntry = { ...entries[1], date: "2022-07-07", updatedAt: entries[1].updatedAt + 1 };
     const phone = await startLedgerPhone([movedEntry]);
     await restoreBackup(phone, backupFile);
     expect(listStoredEntries(phone)).toEqual([entries[0], movedEntry, entries[2]]);
   });
 
-  it("does not double a day that this phone has imported again", async () => {
+  test("does not double a day that this phone has imported again", async () => {
     const reimported = createImportedEntry({ date: "2018-03-01", updatedAt: Date.UTC(2027, 0, 9) });
     const phone = await startLedgerPhone([reimported]);
     await restoreBackup(phone, backupFile);
     expect(listStoredEntries(phone)).toEqual([reimported, entries[1], entries[2]]);
   });
 
-  it("keeps an entry that was saved while the confirmation was open", async () => {
+  test("keeps an entry that was saved while the confirmation was open", async () => {
     const phone = await startLedgerPhone();
     const { backup } = await pickBackup(phone, backupFile);
     await phone.perform(() => phone.runtime.ledger.saveEntry(createEntry()));
@@ -94,7 +94,7 @@ describe("restore", () => {
     expect(listStoredEntries(phone)).toHaveLength(4);
   });
 
-  it("changes nothing when the write fails", async () => {
+  test("changes nothing when the write fails", async () => {
     const phone = await startLedgerPhone([entries[2]], { state: { isStorageFailing: true } });
     const result = await restoreBackup(phone, backupFile);
     await phone.perform(() => phone.simulator.setState({ isStorageFailing: false }), 60_000);
@@ -102,25 +102,25 @@ describe("restore", () => {
     expect(listStoredEntries(phone)).toEqual([entries[2]]);
   });
 
-  it("is refused while a stored month is unreadable", async () => {
+  test("is refused while a stored month is unreadable", async () => {
     const phone = await startLedgerPhone([], { state: damagedMonthState });
     const { error } = await pickBackup(phone, backupFile);
     expect(error).toEqual({ code: "monthUnreadable", month: "2026-05" });
   });
 
-  it("refuses an oversized file", async () => {
+  test("refuses an oversized file", async () => {
     const phone = await startLedgerPhone();
     const { error } = await pickBackup(phone, { ...backupFile, sizeBytes: MAX_BACKUP_BYTES + 1 });
     expect(error).toEqual({ code: "backupTooLarge", limit: 32 });
   });
 
-  it("reports nothing when the picker is cancelled", async () => {
+  test("reports nothing when the picker is cancelled", async () => {
     expect(await pickBackup(await startLedgerPhone(), null)).toEqual({});
   });
 });
 
 describe("CSV export", () => {
-  it("holds only the entries of the year", async () => {
+  test("holds only the entries of the year", async () => {
     const phone = await startLedgerPhone(entries);
     await phone.perform(() => phone.runtime.ledger.shareCsv("2026"));
     const [{ fileName, text }] = phone.simulator.records.sharedFiles;
@@ -130,14 +130,14 @@ describe("CSV export", () => {
     ]);
   });
 
-  it("is refused for a year with an unreadable month", async () => {
+  test("is refused for a year with an unreadable month", async () => {
     const phone = await startLedgerPhone(entries, { state: damagedMonthState });
     const { error } = await phone.perform(() => phone.runtime.ledger.shareCsv("2026"));
     expect(error).toEqual({ code: "monthUnreadable", month: "2026-05" });
   });
 });
 
-it("exports no address after a delivery and an import", async () => {
+test("exports no address after a delivery and an import", async () => {
   const phone = await startLedgerPhone();
   const { ledger } = phone.runtime;
   const [{ pickup, delivery }] = await phone.acceptOffer("coupang");

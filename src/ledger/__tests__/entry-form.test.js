@@ -10,7 +10,7 @@ import {
 const schema = createEntryFormSchema(createI18n("en").t);
 const expenseValues = createEntryFormValues(createExpense());
 
-it.each([
+test.each([
   ["income", createEntry({ orderCount: 21, note: "비 오는 날" })],
   ["an expense", createExpense()],
   ["driving", createDrivingEntry({ distanceKm: 86.45 })]
@@ -19,16 +19,16 @@ it.each([
   expect(schema.parse(createEntryFormValues(entry))).toEqual(fields);
 });
 
-it("ignores text in fields that the type hides", () => {
+test("ignores text in fields that the type hides", () => {
   const fields = schema.parse({ ...expenseValues, orderCount: "many", distanceKm: "12" });
   expect(fields).toMatchObject({ orderCount: null, distanceKm: null });
 });
 
-it("counts an emoji as one character of the note", () => {
+test("counts an emoji as one character of the note", () => {
   expect(schema.safeParse({ ...expenseValues, note: "🛵".repeat(200) }).success).toBe(true);
 });
 
-it("reports every invalid field at once", () => {
+test("reports every invalid field at once", () => {
   const values = { ...expenseValues, date: "1999-12-31", note: "가".repeat(201), amount: "0" };
   const fieldNames = schema.safeParse(values).error.issues.map(({ path }) => path[0]);
   expect(fieldNames.sort()).toEqual(["amount", "date", "note"]);

@@ -1,6 +1,6 @@
 import { formatCompactAmount } from "@/ledger/format-compact-amount";
 
-it.each([
+test.each([
   [4500, "4,500", "4,500"],
   [10_000, "1만", "10k"],
   [192_340, "19.2만", "192k"],

@@ -15,7 +15,7 @@ function exportNote(note) {
   return Papa.parse(formatCsv([createExpense({ note })], t), { header: true }).data[0]["메모"];
 }
 
-it("writes a byte-order mark, Korean headers and CRLF rows in date order", () => {
+test("writes a byte-order mark, Korean headers and CRLF rows in date order", () => {
   const entries = [
     createDrivingEntry({ distanceKm: 86.4 }),
     createExpense(),
@@ -29,11 +29,11 @@ it("writes a byte-order mark, Korean headers and CRLF rows in date order", () =>
   ]);
 });
 
-it("keeps commas, quotes and line breaks in a note", () => {
+test("keeps commas, quotes and line breaks in a note", () => {
   expect(exportNote('오일, "합성유"\n교환')).toBe('오일, "합성유"\n교환');
 });
 
-it.each(["=1+1", "+82", "-할인", "@SUM(A1)", "＝1+1", "\t=1", "=1+1\n둘째 줄"])(
+test.each(["=1+1", "+82", "-할인", "@SUM(A1)", "＝1+1", "\t=1", "=1+1\n둘째 줄"])(
   "marks the note %j as text",
   (note) => {
     expect(exportNote(note)).toBe(`'${note}`);

@@ -5,26 +5,26 @@ import { createEntry, createImportedEntry } from "../../../dev/testing/ledger-en
 const row = { date: "2027-01-21", amount: 63_200, orderCount: 17 };
 
 describe("collectRows", () => {
-  it("takes the latest figures of a date", () => {
+  test("takes the latest figures of a date", () => {
     const laterRow = { ...row, amount: 67_000 };
     expect(collectRows([row], [laterRow])).toEqual([laterRow]);
   });
 
-  it.each([0, 100_000_000])("ignores the amount %d", (amount) => {
+  test.each([0, 100_000_000])("ignores the amount %d", (amount) => {
     expect(collectRows([row], [{ ...row, amount }])).toEqual([row]);
   });
 
-  it("ignores the previous tab's figures under another date", () => {
+  test("ignores the previous tab's figures under another date", () => {
     expect(collectRows([row], [{ ...row, date: "2027-01-20" }])).toEqual([row]);
   });
 
-  it("keeps equal days of one list", () => {
+  test("keeps equal days of one list", () => {
     expect(collectRows([row], [row, { ...row, date: "2027-01-20" }])).toHaveLength(2);
   });
 });
 
 describe("reviewRows", () => {
-  it.each([
+  test.each([
     ["no entry", [], "new", true],
     ["an equal import", [createImportedEntry(row)], "unchanged", false],
     ["another amount", [createImportedEntry({ ...row, amount: 1 })], "replacing", true],

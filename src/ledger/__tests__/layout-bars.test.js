@@ -1,6 +1,6 @@
 import { layoutBars } from "@/ledger/layout-bars";
 
-it("draws a loss below the zero line, on the scale of the gains", () => {
+test("draws a loss below the zero line, on the scale of the gains", () => {
   expect(layoutBars([300, -100], 100)).toEqual({
     baseline: 75,
     bars: [
@@ -10,10 +10,10 @@ it("draws a loss below the zero line, on the scale of the gains", () => {
   });
 });
 
-it("puts the zero line at the top when every month is a loss", () => {
+test("puts the zero line at the top when every month is a loss", () => {
   expect(layoutBars([-50, -100], 100).baseline).toBe(0);
 });
 
-it("puts the zero line at the bottom when every value is zero", () => {
+test("puts the zero line at the bottom when every value is zero", () => {
   expect(layoutBars([0], 100)).toEqual({ baseline: 100, bars: [{ top: 97, height: 3 }] });
 });

@@ -5,7 +5,7 @@ import { mergeEntries } from "@/ledger/merge-entries";
 
 import { createEntry, createImportedEntry } from "../../../dev/testing/ledger-entries";
 
-it("keeps identical manual entries that have different IDs", () => {
+test("keeps identical manual entries that have different IDs", () => {
   const [local, backup] = [createEntry(), createEntry()];
   expect(mergeEntries([local], [backup])).toEqual({
     entries: [local, backup],
@@ -15,31 +15,31 @@ it("keeps identical manual entries that have different IDs", () => {
   });
 });
 
-it("keeps an edit that was made after the backup", () => {
+test("keeps an edit that was made after the backup", () => {
   const backup = createEntry({ updatedAt: 1 });
   const local = { ...backup, date: "2027-03-01", updatedAt: 2 };
   expect(mergeEntries([local], [backup])).toMatchObject({ entries: [local], keptCount: 1 });
 });
 
-it("takes the later version from the backup", () => {
+test("takes the later version from the backup", () => {
   const local = createEntry({ updatedAt: 1 });
   const backup = { ...local, amount: 5000, updatedAt: 2 };
   expect(mergeEntries([local], [backup])).toMatchObject({ entries: [backup], updatedCount: 1 });
 });
 
-it("keeps the later of two imports of one app and date", () => {
+test("keeps the later of two imports of one app and date", () => {
   const earlier = createImportedEntry({ updatedAt: 1 });
   const later = createImportedEntry({ updatedAt: 2 });
   expect(mergeEntries([later], [earlier])).toMatchObject({ entries: [later], keptCount: 1 });
   expect(mergeEntries([earlier], [later])).toMatchObject({ entries: [later], updatedCount: 1 });
 });
 
-it("keeps imports of one date from different apps", () => {
+test("keeps imports of one date from different apps", () => {
   const backup = createImportedEntry({ sourceApp: "coupang" });
   expect(mergeEntries([createImportedEntry()], [backup]).entries).toHaveLength(2);
 });
 
-it("never yields two entries with one ID or one import key", () => {
+test("never yields two entries with one ID or one import key", () => {
   const entryArbitrary = fc.record({
     id: fc.constantFrom("a", "b", "c", "d"),
     date: fc.constantFrom("2027-01-01", "2027-02-01"),

@@ -9,7 +9,7 @@ import {
 const settings = { feeRate: 0.03, taxRate: 0.033, monthlyGoal: 1_000_000, workDaysPerMonth: 10 };
 
 describe("sumEntries", () => {
-  it("leaves income without an order count out of the average per order", () => {
+  test("leaves income without an order count out of the average per order", () => {
     const entries = [
       createEntry({ amount: 45_000, orderCount: 10 }),
       createEntry({ amount: 20_000, category: "bonus" })
@@ -17,7 +17,7 @@ describe("sumEntries", () => {
     expect(sumEntries(entries)).toMatchObject({ income: 65_000, averagePerOrder: 4500 });
   });
 
-  it("adds distances without drift", () => {
+  test("adds distances without drift", () => {
     const entries = [0.1, 0.2].map((distanceKm) => createDrivingEntry({ distanceKm }));
     expect(sumEntries(entries).distanceKm).toBe(0.3);
   });
@@ -31,16 +31,16 @@ describe("summarizeMonth", () => {
   ];
   const input = { month: "2027-01", entries, today: "2027-01-10", settings };
 
-  it("gives lines that add up to the net", () => {
+  test("gives lines that add up to the net", () => {
     const expectedLines = { income: 150_017, fee: 4501, tax: 4951, expenses: 12_000, net: 128_565 };
     expect(summarizeMonth(input)).toMatchObject(expectedLines);
   });
 
-  it("counts a date as worked once, and only when it has income", () => {
+  test("counts a date as worked once, and only when it has income", () => {
     expect(summarizeMonth(input)).toMatchObject({ remainingWorkDays: 9, dailyTarget: 96_827 });
   });
 
-  it("has no daily target without a goal", () => {
+  test("has no daily target without a goal", () => {
     const summary = summarizeMonth({ ...input, settings: { ...settings, monthlyGoal: 0 } });
     expect(summary.dailyTarget).toBeNull();
   });
@@ -55,15 +55,15 @@ describe("summarizeYear", () => {
   };
   const summary = summarizeYear({ year: "2026", entriesByMonth, settings });
 
-  it("averages over the months that have entries", () => {
+  test("averages over the months that have entries", () => {
     expect(summary).toMatchObject({ net: 600_000, averageNet: 300_000 });
   });
 
-  it("finds the month with the highest net", () => {
+  test("finds the month with the highest net", () => {
     expect(summary.bestMonth).toMatchObject({ month: "2026-08", net: 937_000 });
   });
 
-  it("has no best month in a year of losses", () => {
+  test("has no best month in a year of losses", () => {
     const { bestMonth } = summarizeYear({ year: "2026", entriesByMonth: lossMonth, settings });
     expect(bestMonth).toBeNull();
   });

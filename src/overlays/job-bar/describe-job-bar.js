@@ -1,5 +1,7 @@
 import { formatStreetAddress } from "@/address/address";
 import { colors, sizes, spacing } from "@/design/tokens";
+import { joinDetails } from "@/i18n/join-details";
+import { clamp } from "@/math/clamp";
 import {
   createButton,
   createCaption,
@@ -11,7 +13,7 @@ import {
   DIVIDER,
   SURFACE
 } from "@/overlays/elements";
-import { clamp, convertFractionToY, getSafeArea } from "@/overlays/screen-area";
+import { convertFractionToY, getSafeArea } from "@/overlays/screen-area";
 import { findFreeSpan } from "@/overlays/stickers/sticker-layout";
 
 const STOP_ROW_HEIGHT = 80;
@@ -23,7 +25,10 @@ const ROW_INSET = 10 + spacing.md + spacing.xs;
 
 function createStopRow(stop, width, t) {
   const buttonWidth = width < 300 ? 92 : 112;
-  const legText = `${t(`common:leg.${stop.leg}`)} · ${t(`common:deliveryAppShort.${stop.sourceApp}`)}`;
+  const legText = joinDetails(
+    t(`common:leg.${stop.leg}`),
+    t(`common:deliveryAppShort.${stop.sourceApp}`)
+  );
   const street = stop.address ? formatStreetAddress(stop.address) : t("overlays:jobBar.noAddress");
   const addressFields = {
     weight: 1,

@@ -1,4 +1,5 @@
 import { colors, fonts, radii, sizes, spacing, tones } from "@/design/tokens";
+import { clamp } from "@/math/clamp";
 import {
   createButton,
   createIcon,
@@ -9,7 +10,7 @@ import {
   SURFACE
 } from "@/overlays/elements";
 import { findNoticeY } from "@/overlays/notice/notice-position";
-import { clamp, getSafeArea } from "@/overlays/screen-area";
+import { getSafeArea } from "@/overlays/screen-area";
 import { findFreeSpan } from "@/overlays/stickers/sticker-layout";
 
 const MIN_WIDTH = 232;

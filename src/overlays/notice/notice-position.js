@@ -1,4 +1,5 @@
-import { clamp, convertBounds } from "@/overlays/screen-area";
+import { clamp } from "@/math/clamp";
+import { convertBounds } from "@/overlays/screen-area";
 
 /** Below a navigation app's turn instruction and a delivery app's toolbar and offer banner. */
 const PREFERRED_TOP_OFFSET = 120;

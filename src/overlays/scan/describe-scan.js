@@ -1,6 +1,6 @@
 import { colors, radii, spacing, tones } from "@/design/tokens";
 import { createFittedText, createRow, overlayColors } from "@/overlays/elements";
-import { layOutHighlights, TOUCH_PADDING } from "@/overlays/scan/highlight-layout";
+import { layoutHighlights, TOUCH_PADDING } from "@/overlays/scan/highlight-layout";
 import { createScanSheet, SHEET_CONTENT_HEIGHTS } from "@/overlays/scan/scan-sheet";
 import { getSafeArea } from "@/overlays/screen-area";
 
@@ -42,7 +42,7 @@ function getSheetStep({ candidates, selectedIndex }) {
 }
 
 /** The sheet is at the bottom, or at the top if only that leaves the selection visible. */
-function layOutSheet(step, selectedHighlight, metrics) {
+function layoutSheet(step, selectedHighlight, metrics) {
   const usableWidth = metrics.width - metrics.leftInset - metrics.rightInset;
   const width = Math.min(usableWidth, MAX_SHEET_WIDTH);
   const left = metrics.leftInset + (usableWidth - width) / 2;
@@ -73,10 +73,10 @@ export function describeScan(scan, { metrics, t }) {
   const area = getSafeArea(metrics);
   // Highlights end above the smallest sheet, so each can be tapped before the first selection.
   const highlightArea = { ...area, bottom: area.bottom - SHEET_CONTENT_HEIGHTS.select };
-  const highlights = layOutHighlights(candidates, selectedIndex, highlightArea);
+  const highlights = layoutHighlights(candidates, selectedIndex, highlightArea);
   const step = getSheetStep(scan);
   const selectedHighlight = highlights.find(({ index }) => index === selectedIndex);
-  const frame = layOutSheet(step, selectedHighlight, metrics);
+  const frame = layoutSheet(step, selectedHighlight, metrics);
   // A touch on the sheet's background would reach a highlight under it.
   const highlightElements = highlights
     .filter((highlight) => !isCovered(highlight, frame))

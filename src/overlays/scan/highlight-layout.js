@@ -1,5 +1,6 @@
 import { sizes } from "@/design/tokens";
-import { clamp, packVertically } from "@/overlays/screen-area";
+import { clamp } from "@/math/clamp";
+import { packVertically } from "@/overlays/screen-area";
 
 const MAX_HIGHLIGHT_HEIGHT = 96;
 const MIN_HIGHLIGHT_WIDTH = 220;
@@ -13,7 +14,7 @@ export const TOUCH_PADDING = 8;
  * possible, large enough to tap, inside `area`, and clear of the others. When they cannot all fit,
  * it returns the page of candidates that contains `selectedIndex`.
  */
-export function layOutHighlights(candidates, selectedIndex, area) {
+export function layoutHighlights(candidates, selectedIndex, area) {
   const availableHeight = area.bottom - area.top;
   const pageSize = Math.max(1, Math.floor(availableHeight / sizes.button));
   const firstIndex = Math.floor((selectedIndex ?? 0) / pageSize) * pageSize;

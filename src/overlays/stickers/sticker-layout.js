@@ -1,5 +1,5 @@
+import { clamp } from "@/math/clamp";
 import {
-  clamp,
   convertFractionToY,
   convertYToFraction,
   getSafeArea,
@@ -30,7 +30,7 @@ export function snapToEdge({ x, y }, metrics) {
  *
  * @param {{ id: string, anchor: Anchor | null }[]} stickers
  */
-export function layOutStickers(stickers, metrics) {
+export function layoutStickers(stickers, metrics) {
   const area = getSafeArea(metrics);
   const requests = stickers.map(({ id, anchor }, index) => ({
     id,

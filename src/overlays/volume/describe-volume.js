@@ -1,4 +1,5 @@
 import { colors, sizes, spacing } from "@/design/tokens";
+import { clamp } from "@/math/clamp";
 import {
   createBox,
   createCaption,
@@ -10,7 +11,7 @@ import {
   overlayColors,
   SURFACE
 } from "@/overlays/elements";
-import { clamp, getSafeArea } from "@/overlays/screen-area";
+import { getSafeArea } from "@/overlays/screen-area";
 import { findFreeSpan, STICKER_SIZE } from "@/overlays/stickers/sticker-layout";
 import { VOLUME_STREAMS } from "@/overlays/volume/create-volume-control";
 

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { selectLinkStatus } from "@/relay/select-relay-state";
 
 import { disableTimers } from "../../../dev/testing/disable-timers";
@@ -15,7 +17,6 @@ import {
   startSignedInPhone
 } from "../../../dev/testing/two-phones";
 
-const MINUTE_MS = 60_000;
 const WRONG_CODE = "000000";
 
 disableTimers();
@@ -67,7 +68,7 @@ test("a code expires after five minutes", async () => {
   const { delivery, nav } = await startUnpairedPhones();
   const code = await requestCode(delivery);
 
-  await delivery.advance(5 * MINUTE_MS);
+  await delivery.advance(5 * millisecondsInMinute);
 
   expect(getRelayState(delivery).pairingCode.isExpired).toBe(true);
   expect(await enterCode(nav, code)).toMatchObject({ failure: "wrongCode" });
@@ -78,8 +79,8 @@ test("the fifth wrong code locks entry for ten minutes", async () => {
   for (let attempt = 0; attempt < 4; attempt += 1) await enterCode(nav, WRONG_CODE);
 
   expect(await enterCode(nav, WRONG_CODE)).toEqual({ failure: "locked" });
-  expect(getRelayState(nav).lockedUntil).toBe(nav.clock.getTime() + 10 * MINUTE_MS);
-  await nav.advance(10 * MINUTE_MS - 1);
+  expect(getRelayState(nav).lockedUntil).toBe(nav.clock.getTime() + 10 * millisecondsInMinute);
+  await nav.advance(10 * millisecondsInMinute - 1);
   expect(await pairPhones(delivery, nav)).toEqual({ failure: "locked" });
   await nav.advance(1);
   expect(await pairPhones(delivery, nav)).toEqual({ failure: null });
@@ -166,7 +167,7 @@ describe("connection", () => {
   test("sockets reconnect within ten seconds of the end of a long outage", async () => {
     const { delivery, nav, server, clock } = await startPairedPhones();
     server.setOffline(true);
-    await clock.advance(10 * MINUTE_MS);
+    await clock.advance(10 * millisecondsInMinute);
 
     server.setOffline(false);
     await clock.advance(10_000);
@@ -177,7 +178,7 @@ describe("connection", () => {
   test("heartbeats keep an idle socket open", async () => {
     const { nav } = await startPairedPhones();
 
-    await nav.advance(5 * MINUTE_MS);
+    await nav.advance(5 * millisecondsInMinute);
 
     const types = nav.simulator.records.socketMessages.map((text) => JSON.parse(text).type);
     expect(types).toEqual(["authenticate", ...Array(15).fill("ping")]);

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { disableTimers } from "../../../dev/testing/disable-timers";
 import { getNoticeKey, listLaunches } from "../../../dev/testing/job-queries";
 import {
@@ -9,8 +11,6 @@ import {
   startOtherPhone,
   startPairedPhones
 } from "../../../dev/testing/two-phones";
-
-const MINUTE_MS = 60_000;
 
 disableTimers();
 
@@ -61,7 +61,7 @@ describe("a payload that the server alters", () => {
 
   test("is dropped when it was held back for 30 minutes", async () => {
     const { nav, clock, server, pickupJob, injectJob } = await recordJobs({ isReceived: false });
-    await clock.jumpTo(clock.getTime() + 30 * MINUTE_MS);
+    await clock.jumpTo(clock.getTime() + 30 * millisecondsInMinute);
     expect(server.listPendingJobs(NAV_PHONE_NAME)).toEqual([]);
 
     await injectJob(pickupJob);
@@ -177,7 +177,7 @@ describe("addresses", () => {
     await nav.restart();
     expect(getRelayState(nav).received).not.toBeNull();
 
-    await clock.jumpTo(clock.getTime() + 12 * 60 * MINUTE_MS);
+    await clock.jumpTo(clock.getTime() + 12 * 60 * millisecondsInMinute);
 
     expect(getStoredRelayText(nav)).not.toContain(order.delivery.road);
   });

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { parseAddress } from "@/address/parse-address";
 import { selectTodayStops } from "@/jobs/select-stops";
 import { selectTransferStatus } from "@/relay/select-relay-state";
@@ -11,8 +13,6 @@ import {
   listLaunches
 } from "../../../dev/testing/job-queries";
 import { getRelayState, setOnline, startPairedPhones } from "../../../dev/testing/two-phones";
-
-const MINUTE_MS = 60_000;
 
 disableTimers();
 
@@ -96,7 +96,7 @@ describe("with the delivery phone offline", () => {
 
   test("acceptance check 8: the job arrives on reconnect, geocoded by the navigation phone", async () => {
     const { delivery, nav, order } = await acceptWhileOffline();
-    await delivery.advance(5 * MINUTE_MS);
+    await delivery.advance(5 * millisecondsInMinute);
     expect(getTransferStatus(delivery)).toBe("queued");
 
     await setOnline(delivery, true);
@@ -138,7 +138,7 @@ describe("with the delivery phone offline", () => {
     const { delivery, server, clock } = await acceptWhileOffline();
     await clock.advance(1500);
     const { queuedAt } = getRelayState(delivery).updates.at(-1);
-    await clock.advance(queuedAt + 30 * MINUTE_MS - clock.getTime() - 1);
+    await clock.advance(queuedAt + 30 * millisecondsInMinute - clock.getTime() - 1);
     expect(getTransferStatus(delivery)).toBe("queued");
 
     await clock.advance(1);
@@ -152,7 +152,7 @@ describe("with the delivery phone offline", () => {
   test("an update that expired while the app was not running is not sent", async () => {
     const { delivery, server, clock } = await acceptWhileOffline();
     delivery.simulator.killProcess();
-    await clock.jumpTo(clock.getTime() + 31 * MINUTE_MS);
+    await clock.jumpTo(clock.getTime() + 31 * millisecondsInMinute);
     delivery.simulator.setState({ isOnline: true });
 
     await delivery.restart();
@@ -235,7 +235,7 @@ describe("with the navigation phone offline", () => {
   test("an update that is never received expires with a notice", async () => {
     const { delivery } = await startWithBacklog();
 
-    await delivery.advance(30 * MINUTE_MS);
+    await delivery.advance(30 * millisecondsInMinute);
 
     expect(getNoticeKey(delivery)).toBe("pairing:notices.updateExpired");
   });
@@ -262,7 +262,7 @@ describe("with a failing server", () => {
     expect(getTransferStatus(delivery)).toBe("queued");
 
     server.setRefusal(null);
-    await clock.advance(MINUTE_MS);
+    await clock.advance(millisecondsInMinute);
 
     expect(listLaunches(nav)).toEqual([order.pickup, order.pickup]);
   });
@@ -270,7 +270,7 @@ describe("with a failing server", () => {
   test("a push times out after ten seconds, and its retry is not applied twice", async () => {
     const { nav, server, clock, order, tapStop } = await startWithJob();
     await setOnline(nav, false);
-    server.setDelay(MINUTE_MS);
+    server.setDelay(millisecondsInMinute);
     await tapStop();
     await clock.advance(10_999);
     expect(listPushes(server)).toHaveLength(1);
@@ -285,7 +285,7 @@ describe("with a failing server", () => {
 
   test("a failed acknowledgement is retried", async () => {
     const { delivery, nav } = await startPairedPhones();
-    nav.simulator.setState({ httpDelayMs: MINUTE_MS });
+    nav.simulator.setState({ httpDelayMs: millisecondsInMinute });
     await delivery.acceptOffer("baemin");
     expect(getTransferStatus(delivery)).toBe("sent");
 

@@ -10,6 +10,7 @@ import { Card } from "@/components/card";
 import { ListCard } from "@/components/list-card";
 import { ListRow } from "@/components/list-row";
 import { Section } from "@/components/section";
+import { joinDetails } from "@/i18n/join-details";
 import { useFormatters } from "@/i18n/use-formatters";
 import { useRuntime } from "@/runtime/runtime-context";
 
@@ -46,18 +47,15 @@ function DecisionRow({ decision: { time, app, fee, isBundle, result, feePosition
   const { t } = useTranslation();
   const { formatDate, formatTime, formatWon } = useFormatters();
   const appearance = RESULT_APPEARANCES[result];
-  const heading = [t(`autoAccept:decisions.results.${result}`), fee !== null && formatWon(fee)];
-  const details = [
+  const heading = joinDetails(
+    t(`autoAccept:decisions.results.${result}`),
+    fee !== null && formatWon(fee)
+  );
+  const details = joinDetails(
     appearance && t(`autoAccept:decisions.feePositions.${feePosition}`),
     t(`common:deliveryAppShort.${app}`),
     isBundle && t("history:bundle"),
     `${formatDate(time)} ${formatTime(time)}`
-  ];
-  return (
-    <ListRow
-      {...(appearance ?? FAILURE_APPEARANCE)}
-      title={heading.filter(Boolean).join(" · ")}
-      subtitle={details.filter(Boolean).join(" · ")}
-    />
   );
+  return <ListRow {...(appearance ?? FAILURE_APPEARANCE)} title={heading} subtitle={details} />;
 }

@@ -2,12 +2,12 @@ import { z } from "zod";
 
 import { isRangeValid, mapApps, MAX_FEE, MIN_FEE } from "@/auto-accept/accept-rule";
 import { getFeeRange } from "@/auto-accept/evaluate-offer";
-import { groupDigits } from "@/forms/group-digits";
 import { createWonSchema } from "@/forms/number-schemas";
+import { formatNumber } from "@/i18n/format";
 
 /** The form's values, which are text, for the stored rules. */
 export function createFormValues(rulesByApp) {
-  const formatRange = ({ min, max }) => ({ min: groupDigits(min), max: groupDigits(max) });
+  const formatRange = ({ min, max }) => ({ min: formatNumber(min), max: formatNumber(max) });
   return mapApps((app) => {
     const rule = rulesByApp[app];
     return {

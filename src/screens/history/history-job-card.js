@@ -9,6 +9,7 @@ import { LegMarker } from "@/components/leg-marker";
 import { ListCard } from "@/components/list-card";
 import { ListRow } from "@/components/list-row";
 import { colors, spacing } from "@/design/tokens";
+import { joinDetails } from "@/i18n/join-details";
 import { useFormatters } from "@/i18n/use-formatters";
 import { listJobStops } from "@/jobs/select-stops";
 import { useRuntime } from "@/runtime/runtime-context";
@@ -23,11 +24,12 @@ export function HistoryJobCard({ job }) {
   return (
     <ListCard style={styles.card}>
       <ListRow
-        title={`${formatTime(job.createdAt)} · ${appName}`}
+        title={joinDetails(formatTime(job.createdAt), appName)}
         titleColor="textSecondary"
-        subtitle={[job.fee !== null && formatWon(job.fee), job.isBundle && t("history:bundle")]
-          .filter(Boolean)
-          .join(" · ")}
+        subtitle={joinDetails(
+          job.fee !== null && formatWon(job.fee),
+          job.isBundle && t("history:bundle")
+        )}
         pill={getJobStatusPill(job, t)}
         accessibilityHint={t("history:detail.title")}
         onPress={() =>
@@ -45,17 +47,17 @@ export function HistoryStopRow({ stop }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { jobs } = useRuntime();
-  const details = [
+  const details = joinDetails(
     t(`common:leg.${stop.leg}`),
     formatTime(stop.receivedAt),
     formatRegion(stop.address)
-  ];
+  );
 
   return (
     <ListRow
       leading={<LegMarker leg={stop.leg} size={14} />}
       title={formatStreetAddress(stop.address)}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={details}
       trailing={<Icon icon={Navigation} color={colors.accent} />}
       hasChevron={false}
       accessibilityHint={t("history:openGuidance")}

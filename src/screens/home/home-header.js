@@ -1,29 +1,30 @@
 import { parseISO } from "date-fns/parseISO";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { BrandMark } from "@/components/brand-mark";
 import { SwitchIndicator } from "@/components/switch";
+import { useIsNarrow } from "@/components/use-is-narrow";
 import { useMissingRequiredPermissions } from "@/components/use-missing-permissions";
 import { radii, sizes, spacing, tones } from "@/design/tokens";
 import { useFormatters } from "@/i18n/use-formatters";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
 
-// In dp at the default font scale. In a narrower header the date would wrap.
-const MINIMUM_WIDTH_WITH_MARK = 340;
+/** In a narrower header the date would wrap. */
+const MIN_WIDTH_FOR_MARK = 340;
 const STATUS_TONES = { running: "success", suspended: "danger", paused: "neutral" };
 
 export function HomeHeader() {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_MARK);
   const { formatDateWithWeekday } = useFormatters();
   const workDay = useFeatureState("jobs", (state) => state.workDay);
 
   return (
     <View style={styles.header}>
-      {width / fontScale >= MINIMUM_WIDTH_WITH_MARK && <BrandMark />}
+      {!isNarrow && <BrandMark />}
       <View style={styles.texts}>
         <AppText role="heading" variant="section">
           {t("common:appName")}

@@ -8,6 +8,7 @@ import { LegMarker } from "@/components/leg-marker";
 import { StopAddress } from "@/components/stop-address";
 import { colors, spacing } from "@/design/tokens";
 import { calculateDistanceMeters, hasCoordinates } from "@/geo/calculate-distance";
+import { joinDetails } from "@/i18n/join-details";
 import { useFormatters } from "@/i18n/use-formatters";
 import { listJobStops } from "@/jobs/select-stops";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
@@ -61,7 +62,7 @@ function OtherStop({ stop }) {
   const { t } = useTranslation();
   const legLabel = stop.isFinished ? t("home:pickedUp") : t(`common:leg.${stop.leg}`);
   const caption = stop.address
-    ? [formatRegion(stop.address), legLabel].filter(Boolean).join(" · ")
+    ? joinDetails(formatRegion(stop.address), legLabel)
     : t("home:addressLater");
   return (
     <View accessible>

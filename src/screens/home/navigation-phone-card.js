@@ -15,6 +15,7 @@ import { Pill } from "@/components/pill";
 import { EmptyState } from "@/components/state-views";
 import { StopAddress } from "@/components/stop-address";
 import { spacing } from "@/design/tokens";
+import { joinDetails } from "@/i18n/join-details";
 import { useFormatters } from "@/i18n/use-formatters";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
 import { LinkWarning } from "@/screens/pairing/link-warning";
@@ -70,7 +71,10 @@ function ReceivedStopCard({ stop, receivedAt }) {
   const { guidance } = useRuntime();
   const { formatTime, formatWon } = useFormatters();
   const { leg, address, sourceApp, fee } = stop;
-  const source = [t(`common:deliveryAppShort.${sourceApp}`), fee !== null && formatWon(fee)];
+  const source = joinDetails(
+    t(`common:deliveryAppShort.${sourceApp}`),
+    fee !== null && formatWon(fee)
+  );
   const detail = t("pairing:navigationPhone.receivedAt", { time: formatTime(receivedAt) });
 
   return (
@@ -78,7 +82,7 @@ function ReceivedStopCard({ stop, receivedAt }) {
       <View style={styles.stopHeader}>
         <Pill icon={LEG_ICONS[leg]} tone={leg} label={t(`common:legInProgress.${leg}`)} />
         <AppText variant="label" color="textSecondary">
-          {source.filter(Boolean).join(" · ")}
+          {source}
         </AppText>
       </View>
       {address ? (

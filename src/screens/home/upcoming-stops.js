@@ -5,6 +5,7 @@ import { LegMarker } from "@/components/leg-marker";
 import { ListCard } from "@/components/list-card";
 import { ListRow } from "@/components/list-row";
 import { Section } from "@/components/section";
+import { joinDetails } from "@/i18n/join-details";
 import { selectCurrentStop, selectOpenStops } from "@/jobs/select-stops";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
 
@@ -26,7 +27,10 @@ export function UpcomingStops() {
             leading={<LegMarker leg={stop.leg} number={index + (currentStop ? 2 : 1)} />}
             title={stop.address ? formatStreetAddress(stop.address) : t("home:menu.noAddress")}
             titleColor={stop.address ? "text" : "textSecondary"}
-            subtitle={`${t(`common:leg.${stop.leg}`)} · ${t(`common:deliveryAppShort.${stop.sourceApp}`)}`}
+            subtitle={joinDetails(
+              t(`common:leg.${stop.leg}`),
+              t(`common:deliveryAppShort.${stop.sourceApp}`)
+            )}
             accessibilityHint={t("home:upcoming.hint")}
             onPress={
               stop.jobId === currentStop?.jobId ? undefined : () => jobs.activateJob(stop.jobId)

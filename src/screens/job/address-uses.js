@@ -7,6 +7,7 @@ import { Callout } from "@/components/callout";
 import { ListCard } from "@/components/list-card";
 import { ListRow } from "@/components/list-row";
 import { Section } from "@/components/section";
+import { joinDetails } from "@/i18n/join-details";
 import { useFormatters } from "@/i18n/use-formatters";
 
 const USE_ICONS = { navigation: Navigation, transfer: Smartphone };
@@ -38,7 +39,7 @@ export function AddressUses({ job }) {
               title={t(`history:uses.type.${type}`, {
                 recipient: type === "navigation" ? t(`common:navApp.${recipient}`) : recipient
               })}
-              subtitle={`${t(`common:legPlace.${leg}`)} · ${formatUsedAt(usedAt)}`}
+              subtitle={joinDetails(t(`common:legPlace.${leg}`), formatUsedAt(usedAt))}
             />
           ))}
         </ListCard>

@@ -8,7 +8,8 @@ import { Callout } from "@/components/callout";
 import { Icon } from "@/components/icon";
 import { ListRow } from "@/components/list-row";
 import { colors, spacing } from "@/design/tokens";
-import { joinDetails, useLedgerFormatters } from "@/screens/ledger/use-ledger-formatters";
+import { joinDetails } from "@/i18n/join-details";
+import { useLedgerFormatters } from "@/screens/ledger/use-ledger-formatters";
 
 const NO_BREAK_SPACE = "\u00a0";
 const TONES_BY_STATUS = { new: "success", unchanged: "neutral", replacing: "warning" };

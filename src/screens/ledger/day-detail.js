@@ -8,11 +8,12 @@ import { Card } from "@/components/card";
 import { ListCard } from "@/components/list-card";
 import { ListRow } from "@/components/list-row";
 import { spacing } from "@/design/tokens";
+import { joinDetails } from "@/i18n/join-details";
 import { sortEntries } from "@/ledger/entry";
 import { sumEntries } from "@/ledger/summarize-entries";
 import { CATEGORY_ICONS } from "@/screens/ledger/category-icons";
 import { openEntryEditor } from "@/screens/ledger/ledger-routes";
-import { joinDetails, useLedgerFormatters } from "@/screens/ledger/use-ledger-formatters";
+import { useLedgerFormatters } from "@/screens/ledger/use-ledger-formatters";
 
 const TONES_BY_TYPE = { income: "success", expense: "danger", driving: "info" };
 

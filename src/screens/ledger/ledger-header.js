@@ -3,24 +3,24 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Download from "lucide-react-native/icons/download";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
+import { useIsNarrow } from "@/components/use-is-narrow";
 import { sizes, spacing } from "@/design/tokens";
 import { getMonth, isYearSupported, offsetMonth } from "@/ledger/ledger-dates";
 import { openEntryEditor, openIncomeImport } from "@/screens/ledger/ledger-routes";
 import { useLedgerFormatters } from "@/screens/ledger/use-ledger-formatters";
 
 const MONTHS_PER_UNIT = { month: 1, year: 12 };
-const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 /** @param {{ unit: "month" | "year" }} props `unit` is the period that the arrows step through. */
 export function LedgerHeader({ date, unit, onSelectMonth, onSelectToday }) {
   const { t } = useTranslation();
   const { formatPeriod } = useLedgerFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const period = formatPeriod(date, unit);
 
   function renderArrow(direction, icon, label) {
@@ -48,7 +48,7 @@ export function LedgerHeader({ date, unit, onSelectMonth, onSelectToday }) {
           style={styles.title}
         >
           <AppText
-            variant={width / fontScale >= MIN_WIDTH_FOR_LARGE_TITLE ? "heading" : "section"}
+            variant={isNarrow ? "section" : "heading"}
             numberOfLines={1}
             adjustsFontSizeToFit
           >

@@ -1,11 +1,12 @@
 import PartyPopper from "lucide-react-native/icons/party-popper";
 import Target from "lucide-react-native/icons/target";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/card";
 import { ListCard } from "@/components/list-card";
 import { ListRow } from "@/components/list-row";
+import { useIsNarrow } from "@/components/use-is-narrow";
 import { spacing } from "@/design/tokens";
 import { getMonth } from "@/ledger/ledger-dates";
 import { useFeatureState } from "@/runtime/runtime-context";
@@ -16,8 +17,6 @@ import { openLedgerSettings } from "@/screens/ledger/ledger-routes";
 import { NetAmount } from "@/screens/ledger/net-amount";
 import { useLedgerFormatters } from "@/screens/ledger/use-ledger-formatters";
 import { useMonthSummary } from "@/screens/ledger/use-ledger-months";
-
-const MIN_WIDTH_FOR_LARGE_CARD = 360;
 
 export function SummaryView({ date, entries }) {
   const summary = useMonthSummary(getMonth(date), entries);
@@ -40,10 +39,10 @@ export function SummaryView({ date, entries }) {
 function NetCard({ summary: { net, goalPercent } }) {
   const { t } = useTranslation();
   const { formatWon } = useLedgerFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const monthlyGoal = useFeatureState("settings", (settings) => settings.monthlyGoal);
   const hasGoal = goalPercent !== null;
-  const isCompact = hasGoal && width / fontScale < MIN_WIDTH_FOR_LARGE_CARD;
+  const isCompact = hasGoal && isNarrow;
   return (
     <Card isHighlighted style={styles.netCard}>
       <NetAmount

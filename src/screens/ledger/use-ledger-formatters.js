@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useFormatters } from "@/i18n/use-formatters";
 import { formatCompactAmount } from "@/ledger/format-compact-amount";
 
-export const NO_VALUE = "—";
+const NO_VALUE = "—";
 
 /** The shared formatters, and those for the ledger's dates, amounts and errors. */
 export function useLedgerFormatters() {
@@ -27,9 +27,4 @@ export function useLedgerFormatters() {
     formatCompactAmount: (amount) => formatCompactAmount(amount, i18n.language),
     formatOptionalWon: (amount) => (amount === null ? NO_VALUE : formatters.formatWon(amount))
   };
-}
-
-/** Joins the truthy `details` into one line. */
-export function joinDetails(...details) {
-  return details.filter(Boolean).join(" · ");
 }

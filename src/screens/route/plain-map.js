@@ -53,7 +53,10 @@ export function PlainMap({ content, camera, gridOrigin, viewport, bottomInset, i
 function Grid({ origin, cellLength, size }) {
   const buildPath = (step) => {
     const listOffsets = (start, length) =>
-      Array.from({ length: Math.ceil(length / step) + 1 }, (_, i) => (start % step) + i * step);
+      Array.from(
+        { length: Math.ceil(length / step) + 1 },
+        (_, index) => (start % step) + index * step
+      );
     return [
       ...listOffsets(origin.x, size.width).map((x) => `M${x} 0V${size.height}`),
       ...listOffsets(origin.y, size.height).map((y) => `M0 ${y}H${size.width}`)

@@ -11,9 +11,9 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/button";
 import { ButtonRow } from "@/components/button-row";
 import { ConfirmDialog } from "@/components/confirm-dialog";
+import { useIsNarrow } from "@/components/use-is-narrow";
 import { spacing } from "@/design/tokens";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
-import { useIsNarrow } from "@/screens/route/use-is-narrow";
 
 const DOUBLE_TAP_TIMEOUT_MS = 500;
 

@@ -8,10 +8,11 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
+import { useIsNarrow } from "@/components/use-is-narrow";
 import { colors, sizes, spacing } from "@/design/tokens";
+import { joinDetails } from "@/i18n/join-details";
 import { useFormatters } from "@/i18n/use-formatters";
 import { useRuntime } from "@/runtime/runtime-context";
-import { useIsNarrow } from "@/screens/route/use-is-narrow";
 
 export function RouteSummary({ route }) {
   const { t } = useTranslation();
@@ -20,18 +21,17 @@ export function RouteSummary({ route }) {
   const isNarrow = useIsNarrow();
   const { planner, stops, totalMeters, isTapping } = route;
   const { messageKey, color = "textMuted", icon } = getStatus(route);
-  const totals = [t("common:stopCount", { count: stops.length })];
-  if (totalMeters > 0) {
-    totals.push(t("route:summary.straightDistance", { distance: formatDistance(totalMeters) }));
-  }
+  const totals = joinDetails(
+    t("common:stopCount", { count: stops.length }),
+    totalMeters > 0 &&
+      t("route:summary.straightDistance", { distance: formatDistance(totalMeters) })
+  );
 
   return (
     <View style={styles.summary}>
       <View accessible aria-live="polite" style={styles.texts}>
         <AppText role="heading" variant={isNarrow ? "label" : "section"}>
-          {isTapping
-            ? t("route:summary.tapping", { number: route.nextNumber })
-            : totals.join(" · ")}
+          {isTapping ? t("route:summary.tapping", { number: route.nextNumber }) : totals}
         </AppText>
         <View style={styles.status}>
           {icon && <Icon icon={icon} size={15} color={colors[color]} />}

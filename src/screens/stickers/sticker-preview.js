@@ -5,8 +5,8 @@ import { useStore } from "zustand";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { sizes, spacing } from "@/design/tokens";
+import { clamp } from "@/math/clamp";
 import { isSuspended } from "@/overlays/is-suspended";
-import { clamp } from "@/overlays/screen-area";
 import {
   DEFAULT_STICKERS,
   getStickerTitle,
@@ -29,10 +29,10 @@ function useDiscSize() {
   return clamp(fittingSize, MIN_DISC_SIZE, STICKER_SIZE);
 }
 
-function selectHint({ isEmpty, isGreyedOut, isAssistantEnabled, phoneMode }) {
+function selectHint({ isEmpty, areStickersSuspended, isAssistantEnabled, phoneMode }) {
   if (isEmpty) return "empty";
   if (!isAssistantEnabled) return "paused";
-  if (isGreyedOut) return "suspended";
+  if (areStickersSuspended) return "suspended";
   return phoneMode === "dual_nav" ? "navigationPhone" : null;
 }
 
@@ -40,14 +40,14 @@ export function StickerPreview({ stickers }) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { isAssistantEnabled, phoneMode } = useFeatureState("settings");
-  const isGreyedOut = useFeatureState("deviceStatus", () => isSuspended(runtime));
+  const areStickersSuspended = useFeatureState("deviceStatus", () => isSuspended(runtime));
   const dispatchStates = useStore(runtime.overlays.dispatchStore);
   const discSize = useDiscSize();
   const visibleStickers = selectVisibleStickers(stickers, phoneMode);
   const isEmpty = visibleStickers.length === 0;
-  const hint = selectHint({ isEmpty, isGreyedOut, isAssistantEnabled, phoneMode });
+  const hint = selectHint({ isEmpty, areStickersSuspended, isAssistantEnabled, phoneMode });
   const titles = visibleStickers.map((sticker) => getStickerTitle(sticker, t)).join(", ");
-  const context = { dispatchStates, isSuspended: isGreyedOut, t };
+  const context = { dispatchStates, isSuspended: areStickersSuspended, t };
   return (
     <Card style={styles.card}>
       <AppText variant="caption" color="textMuted">

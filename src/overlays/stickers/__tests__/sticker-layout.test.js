@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { layOutStickers, snapToEdge, STICKER_SIZE } from "@/overlays/stickers/sticker-layout";
+import { layoutStickers, snapToEdge, STICKER_SIZE } from "@/overlays/stickers/sticker-layout";
 
 import { DEFAULT_DISPLAY } from "../../../../dev/simulator/screens/layout-screen";
 import { areOverlapping } from "../../../../dev/testing/overlay-queries";
@@ -17,17 +17,17 @@ const anchorArbitrary = fc.record({
   fraction: fc.double({ min: 0, max: 1, noNaN: true })
 });
 
-function layOutAnchors(anchors, metrics = DEFAULT_DISPLAY) {
+function layoutAnchors(anchors, metrics = DEFAULT_DISPLAY) {
   const stickers = anchors.map((anchor, index) => ({ id: String(index), anchor }));
   const size = { width: STICKER_SIZE, height: STICKER_SIZE };
-  return layOutStickers(stickers, metrics).map((position) => ({ ...position, ...size }));
+  return layoutStickers(stickers, metrics).map((position) => ({ ...position, ...size }));
 }
 
 function checkEveryLayout(checkLayout) {
   const anchorsArbitrary = fc.array(fc.option(anchorArbitrary), { maxLength: 16, size: "max" });
   fc.assert(
     fc.property(anchorsArbitrary, fc.constantFrom(...DISPLAYS), (anchors, metrics) =>
-      checkLayout(layOutAnchors(anchors, metrics), metrics)
+      checkLayout(layoutAnchors(anchors, metrics), metrics)
     ),
     { numRuns: 500 }
   );
@@ -54,7 +54,7 @@ test("every sticker is clear of the system bars", () => {
 });
 
 test("by default the stickers form a column on the right, in order", () => {
-  expect(layOutAnchors([null, null, null])).toMatchObject([
+  expect(layoutAnchors([null, null, null])).toMatchObject([
     { x: 326, y: 174 },
     { x: 326, y: 238 },
     { x: 326, y: 302 }
@@ -62,15 +62,15 @@ test("by default the stickers form a column on the right, in order", () => {
 });
 
 test.each(DISPLAYS)("six default stickers leave the bottom free at $width x $height", (metrics) => {
-  const bottoms = layOutAnchors(Array(6).fill(null), metrics).map(({ y }) => y + STICKER_SIZE);
+  const bottoms = layoutAnchors(Array(6).fill(null), metrics).map(({ y }) => y + STICKER_SIZE);
 
   expect(Math.max(...bottoms)).toBeLessThanOrEqual(metrics.height - metrics.bottomInset - 100);
 });
 
 test("moving one sticker away leaves the others where they were", () => {
-  const [first, , third] = layOutAnchors([null, null, null]);
+  const [first, , third] = layoutAnchors([null, null, null]);
 
-  expect(layOutAnchors([null, { edge: "left", fraction: 0.5 }, null])).toMatchObject([
+  expect(layoutAnchors([null, { edge: "left", fraction: 0.5 }, null])).toMatchObject([
     first,
     { x: 8 },
     third

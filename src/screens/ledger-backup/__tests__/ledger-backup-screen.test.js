@@ -15,7 +15,7 @@ async function pickFile(text, storedEntries) {
   return view;
 }
 
-it("restores after confirmation", async () => {
+test("restores after confirmation", async () => {
   const { phone, press } = await pickFile(backupText);
   expect(screen.getByText("Backup of Jan 21, 2027")).toBeOnTheScreen();
   await press("Restore");
@@ -23,12 +23,12 @@ it("restores after confirmation", async () => {
   expect(listStoredEntries(phone)).toEqual(entries);
 });
 
-it("says when the backup adds nothing", async () => {
+test("says when the backup adds nothing", async () => {
   await pickFile(backupText, entries);
   expect(screen.getByText(/^Everything in this backup is already/)).toBeOnTheScreen();
 });
 
-it("names the damaged entry and restores none of the others", async () => {
+test("names the damaged entry and restores none of the others", async () => {
   const { phone } = await pickFile(backupText.replace(entries[1].id, "damaged"));
   expect(screen.getByText(/^Entry 2 of the backup is damaged/)).toBeOnTheScreen();
   expect(listStoredEntries(phone)).toEqual([]);

@@ -22,7 +22,7 @@ async function openStoredExpense() {
   return view;
 }
 
-it("saves an expense in three taps and shows it in the ledger", async () => {
+test("saves an expense in three taps and shows it in the ledger", async () => {
   const { press, enterText } = await openNewEntry();
   await enterText("Amount", "９，５００원");
   await press("Meals", "radio");
@@ -31,14 +31,14 @@ it("saves an expense in three taps and shows it in the ledger", async () => {
   expect(screen.getByLabelText("Meals, −₩9,500")).toBeOnTheScreen();
 });
 
-it("adds quick amounts to the typed amount", async () => {
+test("adds quick amounts to the typed amount", async () => {
   const { press, enterText } = await openNewEntry();
   await enterText("Amount", "500");
   await press("+10k");
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("10,500");
 });
 
-it("saves income with its order count", async () => {
+test("saves income with its order count", async () => {
   const { phone, press, enterText } = await openNewEntry();
   await enterText("Amount", "98500");
   await press("Income", "tab");
@@ -49,7 +49,7 @@ it("saves income with its order count", async () => {
   ]);
 });
 
-it("saves driving without the amount that was typed before", async () => {
+test("saves driving without the amount that was typed before", async () => {
   const { phone, press, enterText } = await openNewEntry();
   await enterText("Amount", "98500");
   await press("Driving", "tab");
@@ -58,7 +58,7 @@ it("saves driving without the amount that was typed before", async () => {
   expect(listStoredEntries(phone)).toMatchObject([{ amount: 0, distanceKm: 86.4 }]);
 });
 
-it("shows an error at the field and saves nothing", async () => {
+test("shows an error at the field and saves nothing", async () => {
   const { phone, press, enterText } = await openNewEntry();
   await enterText("Amount", "12.5");
   await press("Save");
@@ -66,7 +66,7 @@ it("shows an error at the field and saves nothing", async () => {
   expect(listStoredEntries(phone)).toEqual([]);
 });
 
-it("saves once and goes back once after a double tap on Save", async () => {
+test("saves once and goes back once after a double tap on Save", async () => {
   const { phone, enterText } = await openNewEntry();
   await enterText("Amount", "5000");
   const saveButton = screen.getByRole("button", { name: "Save" });
@@ -75,7 +75,7 @@ it("saves once and goes back once after a double tap on Save", async () => {
   expect(screen).toHavePathname("/ledger");
 });
 
-it("keeps the form after a failed save, so that it can be saved again", async () => {
+test("keeps the form after a failed save, so that it can be saved again", async () => {
   const { phone, press, enterText } = await openNewEntry();
   await enterText("Amount", "5000");
   phone.simulator.setState({ isStorageFailing: true });
@@ -87,7 +87,7 @@ it("keeps the form after a failed save, so that it can be saved again", async ()
   expect(listStoredEntries(phone)).toMatchObject([{ amount: 5000 }]);
 });
 
-it("follows an entry that moves to another month", async () => {
+test("follows an entry that moves to another month", async () => {
   const { phone, press } = await openStoredExpense();
   phone.simulator.setState({ timeToPick: Date.parse("2026-12-31T00:00:00+09:00") });
   await press(/^Date/);
@@ -96,7 +96,7 @@ it("follows an entry that moves to another month", async () => {
   expect(listStoredEntries(phone)).toMatchObject([{ id: storedExpense.id, date: "2026-12-31" }]);
 });
 
-it("deletes an entry only after confirmation", async () => {
+test("deletes an entry only after confirmation", async () => {
   const { phone, press } = await openStoredExpense();
   await press("Delete entry");
   expect(listStoredEntries(phone)).toHaveLength(1);
@@ -105,7 +105,7 @@ it("deletes an entry only after confirmation", async () => {
   expect(screen).toHavePathname("/ledger");
 });
 
-it("asks before discarding an edit", async () => {
+test("asks before discarding an edit", async () => {
   const { phone, press, enterText } = await openStoredExpense();
   await enterText("Note", "Oil change");
   await press("Back");
@@ -115,20 +115,20 @@ it("asks before discarding an edit", async () => {
   expect(listStoredEntries(phone)).toEqual([storedExpense]);
 });
 
-it("closes a blank entry without asking", async () => {
+test("closes a blank entry without asking", async () => {
   const { press } = await openNewEntry();
   await press("Income", "tab");
   await press("Back");
   expect(screen).toHavePathname("/ledger");
 });
 
-it("warns when the app and date have already been imported", async () => {
+test("warns when the app and date have already been imported", async () => {
   const { press } = await openNewEntry([createImportedEntry({ date: "2027-01-22" })]);
   await press("Income", "tab");
   expect(screen.getByText(/^₩100,000 from Baemin Connect is already imported/)).toBeOnTheScreen();
 });
 
-it("explains a link to an entry that does not exist", async () => {
+test("explains a link to an entry that does not exist", async () => {
   await renderLedger("/ledger-entry?id=missing&date=not-a-date");
   expect(screen.getByText("Entry not found")).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ async function readCoupangIncome(entries = [], rows = incomeRows) {
   return view;
 }
 
-it("marks rows as new, unchanged or replacing, and saves the changes", async () => {
+test("marks rows as new, unchanged or replacing, and saves the changes", async () => {
   const { phone, press } = await readCoupangIncome([
     createImportedEntry({ ...incomeRows[1], sourceApp: "coupang" }),
     createImportedEntry({ ...incomeRows[2], sourceApp: "coupang", amount: 18_000 })
@@ -43,7 +43,7 @@ it("marks rows as new, unchanged or replacing, and saves the changes", async () 
   expect(screen).toHavePathname("/ledger");
 });
 
-it("points out a manual entry and leaves its day unselected", async () => {
+test("points out a manual entry and leaves its day unselected", async () => {
   const { press } = await readCoupangIncome([createEntry({ category: "coupang" })]);
   expect(screen.getByText(/^You entered ₩100,000/)).toBeOnTheScreen();
   expect(screen.getByText("Save 2 days")).toBeOnTheScreen();
@@ -52,7 +52,7 @@ it("points out a manual entry and leaves its day unselected", async () => {
   expect(screen.getByText("Save 3 days")).toBeOnTheScreen();
 });
 
-it("forgets the rows when the rider leaves without saving", async () => {
+test("forgets the rows when the rider leaves without saving", async () => {
   const { phone, press } = await readCoupangIncome();
   await press("Back");
   await press("Import Income");
@@ -60,12 +60,12 @@ it("forgets the rows when the rider leaves without saving", async () => {
   expect(listStoredEntries(phone)).toMatchObject([{ type: "expense" }]);
 });
 
-it("says when nothing was found", async () => {
+test("says when nothing was found", async () => {
   await readCoupangIncome([], []);
   expect(screen.getByText("No income found")).toBeOnTheScreen();
 });
 
-it("asks for accessibility before it opens an app", async () => {
+test("asks for accessibility before it opens an app", async () => {
   await renderLedger("/ledger-import", [], { state: { accessibility: "off" } });
   expect(screen.getByText("Accessibility is needed")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: /^Coupang Eats/ })).toBeDisabled();

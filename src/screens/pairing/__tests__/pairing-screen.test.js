@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { listLaunches } from "../../../../dev/testing/job-queries";
@@ -14,7 +15,6 @@ import {
   startSignedInPhone
 } from "../../../../dev/testing/two-phones";
 
-const MINUTE_MS = 60_000;
 const state = { languageCode: "en" };
 
 const advance = (phone, durationMs) => performAndRender(phone, undefined, durationMs);
@@ -59,7 +59,7 @@ describe("Pairing", () => {
 
     await advance(phone, 28_000);
     expect(screen.getByText("4:32 left")).toBeOnTheScreen();
-    await advance(phone, 5 * MINUTE_MS);
+    await advance(phone, 5 * millisecondsInMinute);
     expect(screen.getByText("Expired")).toBeOnTheScreen();
     await pressControl(phone, "Get a new code");
 
@@ -112,7 +112,7 @@ describe("Pairing", () => {
     expect(screen.getByText("Try again in 10:00")).toBeOnTheScreen();
     expect(screen.getByLabelText("6-digit pairing code")).toBeDisabled();
 
-    await advance(nav, 10 * MINUTE_MS);
+    await advance(nav, 10 * millisecondsInMinute);
 
     expect(screen.getByLabelText("6-digit pairing code")).toBeEnabled();
   });

@@ -1,7 +1,4 @@
-/** Inserts thousands separators into a number, or a string of digits: 12000 gives "12,000". */
-export function groupDigits(value) {
-  return String(value).replace(/^\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ","));
-}
+import { formatNumber } from "@/i18n/format";
 
 /**
  * Keeps the thousands separators of an amount field in position while the rider types. Pasted text
@@ -10,5 +7,5 @@ export function groupDigits(value) {
 export function regroupTypedDigits(text, previousText) {
   const isKeystroke = Math.abs(text.length - previousText.length) === 1;
   const digits = isKeystroke ? text.replace(/,/g, "") : text;
-  return /^\d{1,15}$/.test(digits) ? groupDigits(Number(digits)) : text;
+  return /^\d{1,15}$/.test(digits) ? formatNumber(Number(digits)) : text;
 }
