@@ -69,7 +69,7 @@ export function createWindowManager(store, dispatchToApp) {
     }
   }
 
-  /** Returns the action of the topmost view under the centre of `view`, as a touch finds it. */
+  /** Returns the action of the topmost view under the center of `view`, as a touch finds it. */
   function findTouchedAction({ frame, layer }) {
     const point = { x: frame.x + frame.width / 2, y: frame.y + frame.height / 2 };
     return screen.views.findLast(
@@ -87,7 +87,7 @@ export function createWindowManager(store, dispatchToApp) {
   function tapText(label) {
     const view = screen.views.find((candidate) => candidate.label?.startsWith(label));
     const action = view && findTouchedAction(view);
-    if (!action) throw new Error(`${screen.packageName} has no button labelled "${label}"`);
+    if (!action) throw new Error(`${screen.packageName} has no button labeled "${label}"`);
     performAction(action);
   }
 

@@ -2,7 +2,7 @@ import buildings from "../../server/dev/buildings.json";
 
 const STORE_NAMES = ["예시김밥", "예시치킨", "예시국밥", "예시분식", "예시피자", "예시커피"];
 const DEFAULT_FEE = 4500;
-// Neighbouring buildings keep test routes short, and a street without a region unambiguous.
+// Neighboring buildings keep test routes short, and a street without a region unambiguous.
 const orderBuildings = buildings.filter(
   ({ district, isUnderground }) => district === "강남구" && !isUnderground
 );

@@ -26,7 +26,7 @@ export function findScanCandidates(nodes, density) {
   );
 }
 
-/** Neighbouring nodes are joined by a line break, so that an address split across them is found. */
+/** Neighboring nodes are joined by a line break, so that an address split across them is found. */
 function joinNodeTexts(nodes, density) {
   const segments = [];
   let screenText = "";

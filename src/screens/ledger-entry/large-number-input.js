@@ -7,7 +7,7 @@ import { colors, fonts, spacing } from "@/design/tokens";
 
 const PLACEHOLDER = "0";
 
-/** A centred number with its unit beside it. Other props go to `TextInput`. */
+/** A centered number with its unit beside it. Other props go to `TextInput`. */
 export function LargeNumberInput({ ref, label, prefix, suffix, value, error, ...inputProps }) {
   const inputRef = useRef(null);
   useImperativeHandle(ref, () => inputRef.current);

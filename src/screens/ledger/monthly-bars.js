@@ -59,7 +59,7 @@ export function MonthlyBars({ months, selectedMonth, onSelect }) {
   );
 }
 
-/** Centred over its bar, but inside the chart at either end. */
+/** Centered over its bar, but inside the chart at either end. */
 function getLabelAlignment(index, barCount) {
   if (index === 0) return { left: -spacing.xs, alignItems: "flex-start" };
   if (index === barCount - 1) return { right: -spacing.xs, alignItems: "flex-end" };

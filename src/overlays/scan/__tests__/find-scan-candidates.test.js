@@ -30,7 +30,7 @@ test.each([
   expect(listAddresses(createLines(...texts))).toEqual(expectedAddresses);
 });
 
-test("an address split across neighbours on one line is found", () => {
+test("an address split across neighbors on one line is found", () => {
   const nodes = [
     { text: "서울 강남구 테헤란로", bounds: [0, 0, 150, 20] },
     { text: "152", bounds: [154, 0, 190, 20] }
