@@ -38,7 +38,6 @@ export function Screen({
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={false}
             contentContainerStyle={[styles.content, contentPadding, contentStyle]}
           >
             {children}

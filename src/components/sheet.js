@@ -73,7 +73,11 @@ export function Sheet({
             />
           </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              persistentScrollbar
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
               {body}
             </ScrollView>
           ) : (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
+import { useIsNarrow } from "@/components/use-is-narrow";
 import { colors, sizes, spacing } from "@/design/tokens";
 
 /** A card of `Stat` columns, which wrap when they do not fit. It clips the first divider. */
@@ -17,6 +18,7 @@ export function StatRow({ children }) {
 }
 
 export function Stat({ label, value, color, onPress }) {
+  const isNarrow = useIsNarrow();
   const Container = onPress ? AppPressable : View;
   const description = `${label}, ${value}`;
   const containerProps = onPress
@@ -27,7 +29,7 @@ export function Stat({ label, value, color, onPress }) {
       <AppText variant="caption" color="textMuted" align="center">
         {label}
       </AppText>
-      <AppText variant="section" color={color} align="center">
+      <AppText variant={isNarrow ? "row" : "section"} color={color} align="center">
         {value}
       </AppText>
     </Container>

@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
   },
   error: { flexDirection: "row", gap: 6 },
   errorIcon: { marginTop: 1 },
-  errorText: { flex: 1 }
+  errorText: { flexShrink: 1 }
 });

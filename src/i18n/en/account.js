@@ -21,7 +21,7 @@ export const account = {
     skip: "Not now",
     proceed: "Continue",
     outcome: {
-      cancelled: "Sign-in cancelled. Try again any time.",
+      cancelled: "Sign-in was cancelled. Try again any time.",
       offline: "Couldn't reach the server. Check your connection and try again.",
       failed: "Couldn't sign in. Check that this phone has a Google account, then try again.",
       unavailable: "Sign-in isn't available in this version. Please update the app."

@@ -1,6 +1,6 @@
 export const autoAccept = {
   title: "Auto-Accept",
-  pitch: "Take only the fees you want",
+  pitch: "Only fees you want",
   summary: "{{app}} ₩{{min}}–{{max}}",
   turnOn: "Turn on",
   options: {

@@ -39,8 +39,8 @@ export const common = {
     fix: "Fix",
     accessibility: { title: "Accessibility is off", body: "Guidance is paused" },
     connection: { title: "Accessibility stopped", body: "Turn it off and on again" },
-    overlay: { title: "Display over apps is off", body: "Guidance and stickers can't open" },
-    location: { title: "Location is off", body: "Arrival detection is paused" }
+    overlay: { title: "Overlays are off", body: "Guidance can't open" },
+    location: { title: "Location is off", body: "Can't detect arrival" }
   },
   renderError: {
     title: "This screen couldn't be shown",

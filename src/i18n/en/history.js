@@ -13,7 +13,7 @@ export const history = {
   timedOut: "Auto-closed",
   openGuidance: "Opens guidance",
   retention: "Jobs stay on this phone for 90 days.",
-  empty: { title: "No jobs yet", body: "Accept an offer and its addresses are listed here." },
+  empty: { title: "No jobs yet", body: "Accept an offer, and its addresses\nare listed here." },
   loadFailed: "Your jobs couldn't be loaded",
   detail: {
     title: "Job details",

@@ -20,7 +20,7 @@ export const onboarding = {
         body: "Addresses, fees and offer alerts in Baemin Connect, Coupang Eats and Insung Quick, to open guidance and keep a record on this phone."
       },
       scanning: {
-        title: "Reads more only when you tap",
+        title: "Reads more only on a tap",
         body: "Address Scan reads the app in front. Import Income reads a delivery app's income screen."
       },
       pressing: {
@@ -46,7 +46,7 @@ export const onboarding = {
     body: "You can turn them off at any time.",
     granted: "On",
     openSettings: "Open settings",
-    later: "Maybe later",
+    later: "Not now",
     finish: "OK",
     complete: "Every required permission is on",
     missing_one: "Turn on {{count}} permission",
@@ -57,15 +57,15 @@ export const onboarding = {
       title: "Accessibility",
       purpose: "Reads addresses and fees",
       review: "Read and agree",
-      directions: "Find Gotjang under “Installed apps” and turn it on.",
+      directions: "Turn on Gotjang under “Installed apps”.",
       reconnect: "It is on, but has stopped. Turn Gotjang off and on again in settings."
     },
     overlay: { title: "Display over apps", purpose: "Opens guidance and stickers" },
     location: {
       title: "Location",
-      purpose: "For your area, route and arrival",
+      purpose: "Area, route and arrival",
       allow: "Allow location",
-      blocked: "Allow location under “Permissions” in App info."
+      blocked: "Allow it under “Permissions” in App info."
     },
     notifications: {
       title: "Notifications",

@@ -16,7 +16,7 @@ export const overlays = {
   history: {
     title: "Today's addresses",
     emptyTitle: "No addresses yet today",
-    emptyBody: "Accept an offer or scan an address,\nand it shows up here"
+    emptyBody: "Accept an offer or scan an address,\nand it shows up here."
   },
   scan: {
     foundCount_one: "{{count}} found",
@@ -26,7 +26,7 @@ export const overlays = {
     confirm: { pickup: "Pickup", delivery: "Delivery" },
     next: "Next address",
     emptyTitle: "No address on this screen",
-    emptyBody: "Scan again where the street\nand its number are shown",
+    emptyBody: "Scan again where the street\nand its number are shown.",
     unreadable: "This screen can't be read. Try again where the address is shown"
   },
   volume: {

@@ -82,7 +82,7 @@ export const pairing = {
     }
   },
   row: {
-    pitch: "Navigate on another phone",
+    pitch: "One for navigation",
     notPaired: "No phone paired yet",
     pairedWith: "Paired with {{name}}"
   },

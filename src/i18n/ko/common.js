@@ -1,7 +1,7 @@
 export const common = {
   appName: "곧장",
   deliveryApp: { baemin: "배민커넥트", coupang: "쿠팡이츠", insung: "인성퀵", scan: "주소 스캔" },
-  deliveryAppShort: { baemin: "배민", coupang: "쿠팡이츠", insung: "인성", scan: "스캔" },
+  deliveryAppShort: { baemin: "배민", coupang: "쿠팡이츠", insung: "인성퀵", scan: "스캔" },
   navApp: { kakaonavi: "카카오내비", tmap: "티맵", naver: "네이버 지도", kakaomap: "카카오맵" },
   leg: { pickup: "픽업", delivery: "전달" },
   legPlace: { pickup: "픽업지", delivery: "전달지" },

@@ -2,7 +2,7 @@ export const forms = {
   required: "숫자를 입력해 주세요",
   notNumber: "숫자만 입력해 주세요",
   negative: "빼기 기호 없이 입력해 주세요",
-  misplacedComma: "쉼표 위치를 확인해 주세요. 세 자리마다 써요",
+  misplacedComma: "쉼표는 세 자리마다 찍어 주세요",
   notInteger: "소수점 없이 입력해 주세요",
   tooManyDecimals: "소수점 아래 {{fractionDigits}}자리까지 입력할 수 있어요",
   outOfRange: "{{min}}부터 {{max}}까지 입력할 수 있어요",

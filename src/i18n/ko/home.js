@@ -16,7 +16,7 @@ export const home = {
   missingAddress: {
     pending: { title: "주소를 기다리고 있어요", body: "배달 앱에 뜨면 바로 안내해요." },
     unscanned: { title: "주소를 스캔해 주세요", body: "스캔 스티커로 등록할 수 있어요." },
-    notFound: { title: "주소를 찾지 못했어요", body: "배달 앱에서 주소를 스캔해 주세요." }
+    notFound: { title: "주소를 찾지 못했어요", body: "배달 앱에서 스캔해 주세요." }
   },
   finished: "배달을 마쳤어요",
   upcoming: { title: "다음 순서", hint: "이 배달부터 진행해요" },
@@ -32,11 +32,11 @@ export const home = {
   },
   cancellation: {
     title: "이 배달을 취소할까요?",
-    message: "곧장의 안내만 끝나요. 배차 취소는 배달 앱에서 따로 해 주세요.",
+    message: "곧장의 안내만 끝나요.\n배차 취소는 배달 앱에서 따로 해 주세요.",
     keep: "계속 진행"
   },
   addressForm: {
-    title: { pickup: "픽업지 주소 고치기", delivery: "전달지 주소 고치기" },
+    title: { pickup: "픽업지 주소 수정", delivery: "전달지 주소 수정" },
     label: "도로명 또는 지번 주소",
     placeholder: "강남구 테헤란로 152",
     hint: "건물 번호까지만 저장해요.",

@@ -40,7 +40,7 @@ export const ledger = {
   },
   unreadable: {
     title: "{{month}} 내역을 읽지 못했어요",
-    body: "기록을 덮어쓰지 않도록 이 달은 잠가 두었어요.\n다른 달은 그대로 쓸 수 있어요.",
+    body: "덮어쓰지 않도록 이 달은 잠갔어요.\n다른 달은 그대로 쓸 수 있어요.",
     clear: "이 달 새로 시작하기",
     clearTitle: "{{month}}을 새로 시작할까요?",
     clearMessage: "이 달이 빈 상태가 돼요. 백업 파일이 있으면 그다음에 복원해 주세요.",
@@ -52,7 +52,7 @@ export const ledger = {
     goal: "목표 {{amount}}",
     goalProgress: "목표 달성률 {{percent}}%",
     setGoal: "월 목표 정하기",
-    setGoalHint: "하루에 얼마를 벌면 되는지 알려 드려요",
+    setGoalHint: "하루 목표를 계산해 드려요",
     dailyTarget: "하루 목표",
     remainingDays_other: "남은 근무일 {{count}}일",
     noRemainingDays: "남은 근무일이 없어요",
@@ -110,9 +110,9 @@ export const ledger = {
     daySuffix: "일",
     taxPresets: "자주 쓰는 세율",
     taxRate: "세율",
-    taxRateHint: "원천징수는 2027년부터 2.2%, 그 전은 3.3%예요",
+    taxRateHint: "원천징수: 2027년부터 2.2%, 그 전은 3.3%",
     feeRate: "플랫폼 수수료",
-    feeRateHint: "세율과 수수료를 바꾸면 지난달 순수익도 다시 계산해요",
+    feeRateHint: "세율과 수수료를 바꾸면 이전 달 순수익도 다시 계산해요",
     workDayStartHour: "하루 시작 시각",
     startHours: { 6: "오전 6시", 0: "자정" },
     startHourHints: { 6: "배달 앱처럼 새벽 배달을 전날로 쳐요", 0: "달력 날짜 그대로 나눠요" }
@@ -128,7 +128,7 @@ export const ledger = {
     },
     privacy: "날짜, 금액, 건수만 읽어요.\n확인하기 전에는 저장하지 않아요.",
     permissionTitle: "접근성 권한이 필요해요",
-    permissionBody: "배달 앱의 수입 화면을 읽으려면 권한을 켜 주세요.",
+    permissionBody: "켜야 수입 화면을 읽을 수 있어요.",
     permissionAction: "권한 켜기",
     returnAction: "곧장으로",
     progressNotice_other: "{{count}}일 치 수입을 읽었어요",
@@ -175,7 +175,7 @@ export const ledger = {
     backupForeign: "곧장 백업 파일이 아니에요. gotjang-ledger로 시작하는 .json 파일을 골라 주세요.",
     backupNewer: "더 새로운 버전에서 만든 백업이에요. 곧장을 업데이트한 뒤 복원해 주세요.",
     backupEncoding: "파일의 글자 인코딩이 바뀌었어요. 원본이나 UTF-8로 저장한 파일을 골라 주세요.",
-    backupDamaged: "백업 파일이 잘렸거나 손상됐어요. 다른 백업 파일을 골라 주세요.",
+    backupDamaged: "백업 파일이 잘렸거나 손상됐어요. 다른 파일을 골라 주세요.",
     backupEntryInvalid:
       "백업 파일의 {{entryNumber}}번째 내역이 손상됐어요. 다른 백업을 골라 주세요."
   },

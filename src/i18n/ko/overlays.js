@@ -16,7 +16,7 @@ export const overlays = {
   history: {
     title: "오늘 받은 주소",
     emptyTitle: "아직 받은 주소가 없어요",
-    emptyBody: "배차를 수락하거나 주소를 스캔하면\n여기에 모여요"
+    emptyBody: "배차를 수락하거나 주소를 스캔하면\n여기에 모여요."
   },
   scan: {
     foundCount_other: "{{count}}곳 찾음",
@@ -25,7 +25,7 @@ export const overlays = {
     confirm: { pickup: "픽업지로", delivery: "전달지로" },
     next: "다음 주소",
     emptyTitle: "이 화면에는 주소가 없어요",
-    emptyBody: "건물 번호까지 보이는 화면에서\n다시 스캔해 주세요",
+    emptyBody: "건물 번호까지 보이는 화면에서\n다시 스캔해 주세요.",
     unreadable: "이 화면은 읽을 수 없어요. 주소가 보이는 화면에서 다시 눌러 주세요"
   },
   volume: {

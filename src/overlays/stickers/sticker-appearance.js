@@ -57,7 +57,7 @@ function getContent(sticker, { dispatchStates, t }) {
  */
 export function getStickerAppearance(sticker, { dispatchStates, isSuspended, t }) {
   const appearance = { ...DEFAULT_COLORS, ...getContent(sticker, { dispatchStates, t }) };
-  const textSize = appearance.text?.length > 2 ? 11 : 14;
+  const textSize = appearance.text?.length > 2 ? 12 : 14;
   if (!isSuspended) return { ...appearance, textSize };
   const title = getStickerTitle(sticker, t);
   const accessibilityLabel = t("overlays:suspendedSticker", { title });

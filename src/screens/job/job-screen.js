@@ -15,7 +15,7 @@ import { ListCard } from "@/components/list-card";
 import { Pill } from "@/components/pill";
 import { Screen } from "@/components/screen";
 import { EmptyState, ErrorState, LoadingState } from "@/components/state-views";
-import { spacing } from "@/design/tokens";
+import { sizes, spacing } from "@/design/tokens";
 import { useFormatters } from "@/i18n/use-formatters";
 import { listJobStops } from "@/jobs/select-stops";
 import { useRuntime } from "@/runtime/runtime-context";
@@ -131,7 +131,7 @@ function DeleteJobButton({ job }) {
 }
 
 const styles = StyleSheet.create({
-  centered: { justifyContent: "center" },
+  centered: { justifyContent: "center", paddingBottom: 2 * sizes.button },
   summary: { gap: spacing.xxs },
   summaryHeader: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   appName: { flex: 1 }

@@ -1,6 +1,5 @@
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
-import Lock from "lucide-react-native/icons/lock";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -85,7 +84,7 @@ export function LedgerBackupScreen() {
         title={t("ledger:backup.heading")}
         body={t("ledger:backup.body")}
       />
-      <Callout tone="neutral" icon={Lock} message={t("ledger:backup.privacy")} />
+      <Callout tone="neutral" message={t("ledger:backup.privacy")} />
       {backup && (
         <RestoreDialog
           isVisible={isConfirming}

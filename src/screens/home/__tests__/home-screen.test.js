@@ -149,7 +149,7 @@ describe("the job menu", () => {
   });
 
   test("opens guidance to a typed address and stores no unit number", async () => {
-    const phone = await openMenuItem(/^픽업지 주소 고치기/);
+    const phone = await openMenuItem(/^픽업지 주소 수정/);
 
     fireEvent.changeText(
       screen.getByLabelText(ADDRESS_FIELD_LABEL),
@@ -162,7 +162,7 @@ describe("the job menu", () => {
   });
 
   test("keeps text that is not an address, with an error", async () => {
-    const phone = await openMenuItem(/^픽업지 주소 고치기/);
+    const phone = await openMenuItem(/^픽업지 주소 수정/);
 
     fireEvent.changeText(screen.getByLabelText(ADDRESS_FIELD_LABEL), "역삼역 근처");
     await pressControl(phone, "저장");

@@ -92,7 +92,7 @@ test("follows an entry that moves to another month", async () => {
   phone.simulator.setState({ timeToPick: Date.parse("2026-12-31T00:00:00+09:00") });
   await press(/^Date/);
   await press("Save");
-  expect(screen.getByText("Thursday, Dec 31")).toBeOnTheScreen();
+  expect(screen.getByText("Thu, Dec 31")).toBeOnTheScreen();
   expect(listStoredEntries(phone)).toMatchObject([{ id: storedExpense.id, date: "2026-12-31" }]);
 });
 

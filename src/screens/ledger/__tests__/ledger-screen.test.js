@@ -77,7 +77,7 @@ describe("Summary", () => {
     [{}, "Daily target, 7 work days left, ₩155,572"],
     [{ workDaysPerMonth: 1 }, "Daily target, No work days left, —"],
     [{ monthlyGoal: 2_411_000 }, "Daily target, Monthly goal reached, ₩0"],
-    [{ monthlyGoal: 0 }, "Set a monthly goal, See what each day needs to bring"]
+    [{ monthlyGoal: 0 }, "Set a monthly goal, Get a daily target"]
   ])("with the settings %j shows %s", async (settingsChanges, expectedLabel) => {
     await renderSummary(settingsChanges);
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
