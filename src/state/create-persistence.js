@@ -10,11 +10,11 @@ const UNREADABLE_MARKER = ":unreadable:";
  */
 export function createPersistence({ services, notices }) {
   const { storage, device, clock } = services;
-  /** Key to `{ data }`, where `undefined` data removes the key. */
+  /** Key to `{ data, transaction }`, where `undefined` data removes the key. */
   const pendingChanges = new Map();
   /** Keys whose stored text could not be used. It is copied before the key is written. */
   const unreadableKeys = new Set();
-  let latestFlush = Promise.resolve(true);
+  let latestFlush = Promise.resolve();
   let isRetryScheduled = false;
   let hasReportedFailure = false;
 
@@ -34,9 +34,11 @@ export function createPersistence({ services, notices }) {
   }
 
   /** Writes `[key, data]` pairs in one transaction. Resolves to whether storage has them. */
-  function writeValues(entries) {
-    for (const [key, data] of entries) pendingChanges.set(key, { data });
-    return flushWrites();
+  async function writeValues(entries) {
+    const transaction = Symbol("transaction");
+    for (const [key, data] of entries) pendingChanges.set(key, { data, transaction });
+    const failedKeys = await scheduleFlush();
+    return entries.every(([key]) => !failedKeys.has(key));
   }
 
   function writeValue(key, data) {
@@ -69,25 +71,50 @@ export function createPersistence({ services, notices }) {
     return removeValues(keys);
   }
 
-  function flushWrites() {
-    latestFlush = latestFlush.then(applyPendingChanges).then(reportSuccess, reportFailure);
+  /** Resolves to whether storage has every change made so far. */
+  async function flushWrites() {
+    return (await scheduleFlush()).size === 0;
+  }
+
+  /** Resolves to the set of keys whose changes did not reach storage. */
+  function scheduleFlush() {
+    latestFlush = latestFlush.then(applyPendingChanges);
     return latestFlush;
   }
 
   async function applyPendingChanges() {
     const changes = [...pendingChanges];
+    const failedKeys = new Set(pendingChanges.keys());
+    const storedChanges = await storeChanges(await setAsideUnreadableValues(changes)).catch(
+      () => []
+    );
+    for (const [key, change] of storedChanges) {
+      failedKeys.delete(key);
+      if (pendingChanges.get(key) === change) pendingChanges.delete(key);
+    }
+    if (failedKeys.size > 0) reportFailure();
+    else hasReportedFailure = false;
+    return failedKeys;
+  }
+
+  /** Resolves to `changes` without the transactions that would overwrite an uncopied value. */
+  async function setAsideUnreadableValues(changes) {
+    const blockedTransactions = new Set();
+    for (const [key, { transaction }] of changes) {
+      if (!unreadableKeys.has(key)) continue;
+      await setAside(key).catch(() => blockedTransactions.add(transaction));
+    }
+    return changes.filter(([, { transaction }]) => !blockedTransactions.has(transaction));
+  }
+
+  async function storeChanges(changes) {
     const writes = changes.filter(([, { data }]) => data !== undefined);
     const removals = changes.filter(([, { data }]) => data === undefined);
-    for (const [key] of changes) {
-      if (unreadableKeys.has(key)) await setAside(key);
-    }
     if (writes.length > 0) {
       await storage.multiSet(writes.map(([key, { data }]) => [key, encodeValue(data)]));
     }
     if (removals.length > 0) await storage.multiRemove(removals.map(([key]) => key));
-    for (const [key, change] of changes) {
-      if (pendingChanges.get(key) === change) pendingChanges.delete(key);
-    }
+    return changes;
   }
 
   async function setAside(key) {
@@ -98,18 +125,12 @@ export function createPersistence({ services, notices }) {
     unreadableKeys.delete(key);
   }
 
-  function reportSuccess() {
-    hasReportedFailure = false;
-    return true;
-  }
-
   function reportFailure() {
     if (!hasReportedFailure) {
       notices.showNotice({ messageKey: "notices:storageWriteFailed", tone: "danger" });
     }
     hasReportedFailure = true;
     if (!isRetryScheduled) retryAfterDelay();
-    return false;
   }
 
   async function retryAfterDelay() {

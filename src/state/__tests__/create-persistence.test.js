@@ -82,6 +82,40 @@ test("a value that could not be read is not overwritten while reads keep failing
   expect(getStoredTexts(phone)).toEqual(["original"]);
 });
 
+describe("while one key's value cannot be read at all", () => {
+  async function startPhoneWithUnreadableKey() {
+    const phone = await startTestPhone();
+    const { persistence, services } = phone.runtime;
+    const { getItem } = services.storage;
+    storeText(phone, "oversized");
+    services.storage.getItem = (key) =>
+      key === KEY ? Promise.reject(new Error("Row too big")) : getItem(key);
+    await persistence.readValue(KEY, schema);
+    return { phone, persistence };
+  }
+
+  test("other keys are still written", async () => {
+    const { phone, persistence } = await startPhoneWithUnreadableKey();
+    expect(await persistence.writeValue(KEY, { count: 1 })).toBe(false);
+
+    expect(await persistence.writeValue("other", { count: 2 })).toBe(true);
+
+    expect(phone.simulator.getState().storage.other).toContain('"count":2');
+  });
+
+  test("no key of its transaction is written", async () => {
+    const { phone, persistence } = await startPhoneWithUnreadableKey();
+
+    const isStored = await persistence.writeValues([
+      [KEY, { count: 1 }],
+      ["other", { count: 2 }]
+    ]);
+
+    expect(isStored).toBe(false);
+    expect(phone.simulator.getState().storage).not.toHaveProperty("other");
+  });
+});
+
 test("removal by prefix includes copies that were set aside and writes in flight", async () => {
   const phone = await startTestPhone();
   const { persistence } = phone.runtime;
