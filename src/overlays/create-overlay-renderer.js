@@ -1,3 +1,4 @@
+import { createCachedTranslator } from "@/overlays/create-cached-translator";
 import { createPresenter } from "@/overlays/create-presenter";
 import { describeOverlays } from "@/overlays/describe-overlays";
 import { isSuspended } from "@/overlays/is-suspended";
@@ -8,6 +9,7 @@ import { resolveStickers, selectVisibleStickers } from "@/overlays/stickers/stic
 export function createOverlayRenderer(runtime, { stickerStore, installedApps, panel, dispatch }) {
   const { settings, deviceStatus, appSwitcher, jobs, notices, i18n, withErrorReporting } = runtime;
   const presenter = createPresenter(runtime);
+  const t = createCachedTranslator(i18n);
   let metrics = null;
   /** The buttons of the delivery app captured last, which a notice keeps clear of. */
   let buttons = { packageName: null, bounds: [] };
@@ -32,7 +34,7 @@ export function createOverlayRenderer(runtime, { stickerStore, installedApps, pa
       buttonBounds: buttons.packageName === foregroundPackage ? buttons.bounds : [],
       metrics,
       language: i18n.language,
-      t: i18n.t
+      t
     };
   }
 
