@@ -7,7 +7,7 @@ const DAY_KEY_PREFIX = "jobs:";
 const TRACKING_KEY = "job-tracking";
 const WORK_DAY_LENGTH = "yyyy-MM-dd".length;
 
-const daySchema = z.array(jobSchema);
+const daySchema = z.compile(z.array(jobSchema));
 
 const trackingSchema = z.object({
   /** The days that start-up must read to find every open job. */

@@ -9,9 +9,12 @@ import { createStopLocator } from "@/jobs/create-stop-locator";
 import { selectStopToLaunch } from "@/jobs/select-guidance";
 import { selectCurrentStop } from "@/jobs/select-stops";
 
+/** "Done" replaces "Pickup Complete" under the rider's finger. */
+export const DOUBLE_TAP_INTERVAL_MS = 700;
+
 /** The rider's jobs: follows the delivery apps' screens and takes the rider's actions. */
 export function createJobs(runtime) {
-  const { settings, screenMonitor, appSwitcher, notices } = runtime;
+  const { services, settings, screenMonitor, appSwitcher, notices } = runtime;
   const jobStorage = createJobStorage(runtime);
   const tracker = createJobTracker(runtime, jobStorage);
   const history = createJobHistory(runtime, tracker, jobStorage);
@@ -19,6 +22,7 @@ export function createJobs(runtime) {
   const jobGuidance = createJobGuidance(runtime, { tracker, history, stopLocator });
   const timer = createJobTimer(runtime, { tracker, history, jobStorage });
   const handleScreen = createScreenHandler(runtime, { tracker, jobGuidance, timer });
+  let stopCompletedAt = -Infinity;
 
   /** Applies a tap, then opens the current stop or the delivery app that will reveal it. */
   async function dispatchAndGuide(event) {
@@ -27,6 +31,14 @@ export function createJobs(runtime) {
     const stop = selectCurrentStop(tracker.getState());
     if (!stop || stop.address) return jobGuidance.launchCurrentStop({ isAutomatic: false });
     if (stop.id !== previousStopId || event.type === "routeStarted") await requestAddress(stop);
+  }
+
+  /** "Pickup Complete" or "Done". */
+  async function completeStop({ jobId, leg }) {
+    const time = services.clock.getTime();
+    if (Math.abs(time - stopCompletedAt) < DOUBLE_TAP_INTERVAL_MS) return;
+    stopCompletedAt = time;
+    await dispatchAndGuide({ type: "stopCompleted", jobId, leg });
   }
 
   async function requestAddress({ sourceApp }) {
@@ -86,8 +98,7 @@ export function createJobs(runtime) {
     start,
     deleteAddresses,
 
-    /** "Pickup Complete" or "Done". */
-    completeStop: ({ jobId, leg }) => dispatchAndGuide({ type: "stopCompleted", jobId, leg }),
+    completeStop,
     finishJob: (jobId) => dispatchAndGuide({ type: "jobFinished", jobId }),
     cancelJob: (jobId) => dispatchAndGuide({ type: "jobCancelled", jobId }),
     activateJob: (jobId) => dispatchAndGuide({ type: "jobActivated", jobId }),

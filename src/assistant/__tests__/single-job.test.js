@@ -139,6 +139,22 @@ test("a tap on Pickup Complete for a leg that the delivery app has finished is i
   expect(listLaunches(phone)).toHaveLength(2);
 });
 
+test.each([
+  { intervalMs: 699, expectedState: "to_delivery" },
+  { intervalMs: 700, expectedState: "done" }
+])(
+  "a second tap $intervalMs ms after Pickup Complete leaves the job $expectedState",
+  async ({ intervalMs, expectedState }) => {
+    const phone = await startTestPhone();
+    await phone.acceptOffer("baemin");
+    await phone.perform(() => phone.runtime.jobs.completeStop(getCurrentStop(phone)), intervalMs);
+
+    await completeCurrentStop(phone);
+
+    expect(listJobStates(phone)).toEqual([expectedState]);
+  }
+);
+
 test("Pickup Complete brings Coupang forward while the delivery address is hidden", async () => {
   const phone = await startTestPhone();
   await phone.acceptOffer("coupang");

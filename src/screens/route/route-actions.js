@@ -13,9 +13,8 @@ import { ButtonRow } from "@/components/button-row";
 import { ConfirmDialog } from "@/components/confirm-dialog";
 import { useIsNarrow } from "@/components/use-is-narrow";
 import { spacing } from "@/design/tokens";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/jobs/create-jobs";
 import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
-
-const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 export function RouteActions({ route }) {
   const { t } = useTranslation();
@@ -57,7 +56,7 @@ function CompleteButton({ stop }) {
   const { jobs, notices } = useRuntime();
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_TIMEOUT_MS);
+    const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
   }, []);
 
