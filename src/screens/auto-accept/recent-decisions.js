@@ -2,6 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import Hand from "lucide-react-native/icons/hand";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import X from "lucide-react-native/icons/x";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -21,7 +22,8 @@ const RESULT_APPEARANCES = {
 };
 const FAILURE_APPEARANCE = { icon: TriangleAlert, tone: "warning" };
 
-export function RecentDecisions() {
+/** Memoized, because the form around it renders while the rider types. */
+export const RecentDecisions = memo(function RecentDecisions() {
   const { t } = useTranslation();
   const decisions = useStore(useRuntime().autoAccept.decisionStore, (state) => state.decisions);
   return (
@@ -41,7 +43,7 @@ export function RecentDecisions() {
       )}
     </Section>
   );
-}
+});
 
 function DecisionRow({ decision: { time, app, fee, isBundle, result, feePosition } }) {
   const { t } = useTranslation();

@@ -2,15 +2,16 @@ import { useTranslation } from "react-i18next";
 
 import { formatStreetAddress } from "@/address/address";
 import { Callout } from "@/components/callout";
+import { useVisibleState } from "@/components/use-visible-state";
 import { selectCurrentStop, selectJob } from "@/jobs/select-stops";
-import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
+import { useRuntime } from "@/runtime/runtime-context";
 import { IdleCard } from "@/screens/home/idle-card";
 import { JobCard } from "@/screens/home/job-card";
 
 export function CurrentJob() {
   const { t } = useTranslation();
   const { jobs } = useRuntime();
-  const jobsState = useFeatureState("jobs");
+  const jobsState = useVisibleState(jobs.store);
   const stop = selectCurrentStop(jobsState);
   const finishedJob = selectJob(jobsState, jobsState.undoableJobId);
 

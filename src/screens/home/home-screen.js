@@ -6,9 +6,10 @@ import { ListCard } from "@/components/list-card";
 import { ListRow } from "@/components/list-row";
 import { Screen } from "@/components/screen";
 import { Stat, StatRow } from "@/components/stat-row";
+import { useVisibleState } from "@/components/use-visible-state";
 import { useFormatters } from "@/i18n/use-formatters";
 import { selectTodayStops, selectTodayTotals } from "@/jobs/select-stops";
-import { useFeatureState } from "@/runtime/runtime-context";
+import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
 import { AutoAcceptRow } from "@/screens/home/auto-accept-row";
 import { CurrentJob } from "@/screens/home/current-job";
 import { DailyTargetStat } from "@/screens/home/daily-target-stat";
@@ -38,7 +39,8 @@ export function HomeScreen() {
 function TodayStats() {
   const { t } = useTranslation();
   const { formatWon } = useFormatters();
-  const { doneCount, feeTotal } = selectTodayTotals(useFeatureState("jobs"));
+  const { jobs } = useRuntime();
+  const { doneCount, feeTotal } = selectTodayTotals(useVisibleState(jobs.store));
   return (
     <StatRow>
       <Stat label={t("home:stats.done")} value={t("home:stats.doneCount", { doneCount })} />
@@ -50,7 +52,8 @@ function TodayStats() {
 
 function HistoryRow() {
   const { t } = useTranslation();
-  const count = useFeatureState("jobs", (state) => selectTodayStops(state).length);
+  const { jobs } = useRuntime();
+  const count = useVisibleState(jobs.store, (state) => selectTodayStops(state).length);
   return (
     <ListRow
       icon={History}

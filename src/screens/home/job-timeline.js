@@ -6,6 +6,7 @@ import { formatRegion, formatStreetAddress } from "@/address/address";
 import { AppText } from "@/components/app-text";
 import { LegMarker } from "@/components/leg-marker";
 import { StopAddress } from "@/components/stop-address";
+import { useVisibleState } from "@/components/use-visible-state";
 import { colors, spacing } from "@/design/tokens";
 import { calculateDistanceMeters, hasCoordinates } from "@/geo/calculate-distance";
 import { joinDetails } from "@/i18n/join-details";
@@ -82,7 +83,7 @@ function useDistanceLabel(stop) {
   const { formatDistance } = useFormatters();
   const { position, withErrorReporting } = useRuntime();
   const isAppActive = useFeatureState("deviceStatus", (status) => status.isAppActive);
-  const origin = useFeatureState("position", position.getRecentPosition);
+  const origin = useVisibleState(position.store, position.getRecentPosition);
 
   useEffect(() => {
     if (isAppActive) withErrorReporting(position.refreshPosition)();

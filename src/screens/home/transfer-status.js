@@ -11,6 +11,7 @@ import { Button } from "@/components/button";
 import { Callout } from "@/components/callout";
 import { Card } from "@/components/card";
 import { ListRow } from "@/components/list-row";
+import { useVisibleState } from "@/components/use-visible-state";
 import { spacing } from "@/design/tokens";
 import { selectCurrentStop } from "@/jobs/select-stops";
 import { selectTransferStatus } from "@/relay/select-relay-state";
@@ -28,12 +29,12 @@ const STATUS_ICONS = {
 /** On the delivery phone: how far the current stop has got on its way to the navigation phone. */
 export function TransferStatus() {
   const { t } = useTranslation();
-  const { guidance } = useRuntime();
+  const { guidance, jobs } = useRuntime();
   const { partner, status: linkStatus } = useLink();
   const isTransferActive = useFeatureState("relay", (state) => state.isTransferActive);
   const isSessionExpired = useFeatureState("account", (state) => state.isSessionExpired);
   const status = useFeatureState("relay", selectTransferStatus);
-  const stop = selectCurrentStop(useFeatureState("jobs"));
+  const stop = selectCurrentStop(useVisibleState(jobs.store));
 
   if (!isTransferActive) return null;
   if (isSessionExpired) return <SignInCallout />;

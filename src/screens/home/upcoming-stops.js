@@ -5,15 +5,16 @@ import { LegMarker } from "@/components/leg-marker";
 import { ListCard } from "@/components/list-card";
 import { ListRow } from "@/components/list-row";
 import { Section } from "@/components/section";
+import { useVisibleState } from "@/components/use-visible-state";
 import { joinDetails } from "@/i18n/join-details";
 import { selectCurrentStop, selectOpenStops } from "@/jobs/select-stops";
-import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
+import { useRuntime } from "@/runtime/runtime-context";
 
 /** The stops after the current one, when several jobs are open. A tap activates that job. */
 export function UpcomingStops() {
   const { t } = useTranslation();
   const { jobs } = useRuntime();
-  const jobsState = useFeatureState("jobs");
+  const jobsState = useVisibleState(jobs.store);
   const currentStop = selectCurrentStop(jobsState);
   const stops = selectOpenStops(jobsState).filter((stop) => stop.id !== currentStop?.id);
   if (stops.every((stop) => stop.jobId === currentStop?.jobId)) return null;

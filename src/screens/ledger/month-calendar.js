@@ -1,4 +1,5 @@
 import { parseISO } from "date-fns/parseISO";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -45,7 +46,8 @@ export function MonthCalendar({ selectedDate, entries }) {
               {date && (
                 <DayCell
                   date={date}
-                  totals={totalsByDate.get(date)}
+                  income={totalsByDate.get(date)?.income ?? 0}
+                  hasEntries={totalsByDate.has(date)}
                   highestIncome={highestIncome}
                   isSelected={date === selectedDate}
                 />
@@ -58,13 +60,13 @@ export function MonthCalendar({ selectedDate, entries }) {
   );
 }
 
-function DayCell({ date, totals, highestIncome, isSelected }) {
+/** Memoized, so that selecting a date renders two cells. */
+const DayCell = memo(function DayCell({ date, income, hasEntries, highestIncome, isSelected }) {
   const { t } = useTranslation();
   const { ledger } = useRuntime();
   const { formatCompactAmount, formatDateWithWeekday, formatWon } = useLedgerFormatters();
   const today = useToday();
-  const income = totals?.income ?? 0;
-  const hasOnlyOtherEntries = Boolean(totals) && income === 0;
+  const hasOnlyOtherEntries = hasEntries && income === 0;
   const opacity = MIN_FILL_OPACITY + FILL_OPACITY_RANGE * (income / highestIncome) ** 2;
   const labelParts = [
     formatDateWithWeekday(parseISO(date)),
@@ -104,7 +106,7 @@ function DayCell({ date, totals, highestIncome, isSelected }) {
       {hasOnlyOtherEntries && <View style={styles.dot} />}
     </AppPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 3, paddingHorizontal: 6, paddingTop: spacing.sm, paddingBottom: spacing.xs },

@@ -1,4 +1,5 @@
 import Navigation from "lucide-react-native/icons/navigation";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +13,10 @@ import { useFormatters } from "@/i18n/use-formatters";
 import { useRuntime } from "@/runtime/runtime-context";
 import { describeStop, isUnplaced } from "@/screens/route/describe-stop";
 
-export function StopList({ route: { planner, stops, isStarted, canReorder } }) {
+/** Memoized, because the sheet renders again when it is measured, expanded or collapsed. */
+export const StopList = memo(function StopList({
+  route: { planner, stops, isStarted, canReorder }
+}) {
   return (
     <View>
       {stops.map((stop, index) => {
@@ -29,7 +33,7 @@ export function StopList({ route: { planner, stops, isStarted, canReorder } }) {
       })}
     </View>
   );
-}
+});
 
 function StopRow({ stop, isCurrent, hasDivider, onPress }) {
   const { t } = useTranslation();

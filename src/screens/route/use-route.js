@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { useStore } from "zustand";
 
+import { useVisibleState } from "@/components/use-visible-state";
 import { selectOpenStops } from "@/jobs/select-stops";
 import { createRoutePlanner } from "@/route/create-route-planner";
 import { calculateRouteMeters, listLegMeters } from "@/route/measure-route";
@@ -18,8 +18,8 @@ export function useRoute() {
   const runtime = useRuntime();
   const [planner] = useState(() => createRoutePlanner(runtime));
   useEffect(() => planner.subscribeToJobs(), [planner]);
-  const plan = useStore(planner.store);
-  const jobsState = useFeatureState("jobs");
+  const plan = useVisibleState(planner.store);
+  const jobsState = useVisibleState(runtime.jobs.store);
   const position = useRiderPosition();
 
   return useMemo(() => {
@@ -59,7 +59,7 @@ function useRiderPosition() {
     "deviceStatus",
     (status) => status.locationPermission === "granted"
   );
-  const recentPosition = useFeatureState("position", position.getRecentPosition);
+  const recentPosition = useVisibleState(position.store, position.getRecentPosition);
 
   useFocusEffect(
     useCallback(() => {

@@ -118,6 +118,7 @@ test("an unreadable screen shows that the address was not found", async () => {
     },
     20_000
   );
+  await performAndRender(phone, () => phone.simulator.openApp("gotjang"));
 
   expect(screen.getByText("Address not found — use Scan")).toBeOnTheScreen();
 });

@@ -50,7 +50,7 @@ describe("Calendar", () => {
     await performAndRender(phone, () => phone.simulator.openApp("messenger"));
     await performAndRender(phone, () => phone.clock.jumpTo(Date.parse("2027-01-23T09:00+09:00")));
     await performAndRender(phone, () => phone.simulator.openApp("gotjang"));
-    expect(screen.getByText("Saturday, Jan 23")).toBeOnTheScreen();
+    expect(screen.getByText("Sat, Jan 23")).toBeOnTheScreen();
   });
 
   test("does not show an unreadable month as empty", async () => {

@@ -172,6 +172,7 @@ test("End leaves the order and offers Start again", async () => {
   const phone = await renderRoute();
   await pressControl(phone, "Sort shortest");
   await pressControl(phone, "Start");
+  await performAndRender(phone, () => phone.simulator.openApp("gotjang"));
 
   await pressControl(phone, "End");
 
