@@ -72,8 +72,7 @@ export function createGeocoder(runtime) {
     trackDeletions: cache.trackDeletions,
     countCachedStreets: cache.countStreets,
     deleteExpiredStreets: cache.deleteExpiredEntries,
-    deleteStreet: (address) => cache.deleteEntries(address),
-    deleteAddresses: () => cache.deleteEntries()
+    deleteAddresses: cache.deleteEntries
   };
 }
 

@@ -89,11 +89,10 @@ export function createStreetCache({ persistence, services: { clock } }) {
     return new Set(storedEntries.map((entry) => entry.streetHash)).size;
   }
 
-  /** Deletes the street of `address` in every region or, without an argument, all streets. */
-  function deleteEntries(address) {
+  function deleteEntries() {
     deletionCount += 1;
     loadedEntries.clear();
-    return persistence.removeByPrefix(address ? getStreetPrefix(address) : KEY_PREFIX);
+    return persistence.removeByPrefix(KEY_PREFIX);
   }
 
   return {
@@ -106,12 +105,8 @@ export function createStreetCache({ persistence, services: { clock } }) {
   };
 }
 
-export function getEntryId(query) {
-  return `${getStreetPrefix(query)}${createHashKey(query.province, query.district)}:`;
-}
-
-function getStreetPrefix({ type, street }) {
-  return `${KEY_PREFIX}${createHashKey(type, street)}:`;
+export function getEntryId({ type, street, province, district }) {
+  return `${KEY_PREFIX}${createHashKey(type, street)}:${createHashKey(province, district)}:`;
 }
 
 function parseKey(key) {

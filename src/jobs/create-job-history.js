@@ -6,7 +6,7 @@ import { addAddressUse } from "@/jobs/reducer/apply-assistant-event";
 import { selectJob } from "@/jobs/select-stops";
 import { formatDay } from "@/jobs/work-day";
 
-export const JOB_RETENTION_DAYS = 90;
+const JOB_RETENTION_DAYS = 90;
 
 /** Stored jobs of any day: reading them, recording their address uses, and deleting them. */
 export function createJobHistory({ services, persistence, geocoder, relay }, tracker, jobStorage) {
@@ -27,12 +27,12 @@ export function createJobHistory({ services, persistence, geocoder, relay }, tra
 
   /** Resolves to whether storage no longer holds the job, its streets or its queued updates. */
   async function deleteJob(job) {
-    const addresses = LEGS.flatMap((leg) => [job[leg]?.address, job[leg]?.replacedAddress]);
     tracker.dispatch({ type: "jobDeleted", jobId: job.id });
     const [isDayUpdated] = await Promise.all([
       jobStorage.updateDay(job.workDay, (jobs) => jobs.filter(({ id }) => id !== job.id)),
       relay.deleteJobUpdates(job.id),
-      ...addresses.filter(Boolean).map((address) => geocoder.deleteStreet(address))
+      // The job does not remember every address that it had, so all cached streets go.
+      geocoder.deleteAddresses()
     ]);
     return (await persistence.flushWrites()) && isDayUpdated;
   }

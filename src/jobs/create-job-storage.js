@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { LEGS } from "@/jobs/job";
 import { jobSchema } from "@/jobs/job-schema";
+import { createSerialQueue } from "@/runtime/create-serial-queue";
 
 const DAY_KEY_PREFIX = "jobs:";
 const TRACKING_KEY = "job-tracking";
@@ -22,16 +23,10 @@ const trackingSchema = z.object({
 
 /** Jobs under one key per work day. Operations run in call order, so none overwrites another. */
 export function createJobStorage({ persistence }) {
+  const enqueue = createSerialQueue();
   /** The day written last, which spares a read on every change. */
   let cachedDay = null;
   let lastTrackingText = null;
-  let latestOperation = Promise.resolve();
-
-  function enqueue(operation) {
-    const result = latestOperation.then(operation);
-    latestOperation = result.catch(() => {});
-    return result;
-  }
 
   async function readDay(workDay) {
     if (cachedDay?.workDay === workDay) return cachedDay.jobs;

@@ -33,11 +33,15 @@ export function createJobs(runtime) {
     if (stop.id !== previousStopId || event.type === "routeStarted") await requestAddress(stop);
   }
 
+  /** Whether a tap now would be the second half of a double tap that completed a stop. */
+  function isDoubleTap() {
+    return Math.abs(services.clock.getTime() - stopCompletedAt) < DOUBLE_TAP_INTERVAL_MS;
+  }
+
   /** "Pickup Complete" or "Done". */
   async function completeStop({ jobId, leg }) {
-    const time = services.clock.getTime();
-    if (Math.abs(time - stopCompletedAt) < DOUBLE_TAP_INTERVAL_MS) return;
-    stopCompletedAt = time;
+    if (isDoubleTap()) return;
+    stopCompletedAt = services.clock.getTime();
     await dispatchAndGuide({ type: "stopCompleted", jobId, leg });
   }
 
@@ -99,6 +103,7 @@ export function createJobs(runtime) {
     deleteAddresses,
 
     completeStop,
+    isDoubleTap,
     finishJob: (jobId) => dispatchAndGuide({ type: "jobFinished", jobId }),
     cancelJob: (jobId) => dispatchAndGuide({ type: "jobCancelled", jobId }),
     activateJob: (jobId) => dispatchAndGuide({ type: "jobActivated", jobId }),

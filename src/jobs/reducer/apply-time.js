@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { isJobOpen } from "@/jobs/job";
 import { OFFER_TIMEOUT_MS } from "@/jobs/reducer/apply-offer-screen";
 import { cancelJob, setOffer } from "@/jobs/reducer/job-state";
@@ -8,7 +10,7 @@ export const UNDO_TIMEOUT_MS = 2 * 60_000;
 /** After a delivery, a next stop in the same building needs no guidance for this long. */
 const SAME_VISIT_MS = 2 * 60_000;
 /** A job without progress for this long was finished or dropped while nothing was observed. */
-const JOB_TIMEOUT_MS = 4 * 60 * 60_000;
+const JOB_TIMEOUT_MS = 4 * millisecondsInHour;
 
 /** Applies everything that happens by time alone. It runs before every event. */
 export function applyTime(state, context) {

@@ -1,7 +1,7 @@
 import { hasAddress, transitionJob } from "@/jobs/job";
 import { buildStopId, selectJob, selectOpenStops } from "@/jobs/select-stops";
 
-export const EMPTY_ROUTE = { stopIds: [], isStarted: false };
+const EMPTY_ROUTE = { stopIds: [], isStarted: false };
 
 export function createJobState(workDay) {
   return {
