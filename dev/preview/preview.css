@@ -1,7 +1,7 @@
 html {
   color-scheme: dark;
   background: #080d19;
-  /* Android wraps Korean text between words, and its scroll bars take no space. */
+  /* Korean wraps between words here; Android may break inside one. Its scroll bars take no space. */
   word-break: keep-all;
   scrollbar-width: none;
 }

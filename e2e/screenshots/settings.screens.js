@@ -23,6 +23,10 @@ for (const [name, setting] of Object.entries({
   );
 }
 
+captureState("settings/work-day-start", onSettings, (phone) =>
+  pressRow(phone, "ledger:settings.workDayStartHour")
+);
+
 captureState("privacy/top", onPrivacy);
 captureState("privacy/end", { ...onPrivacy, beforeCapture: scrollToEnd });
 for (const scope of ["addresses", "everything"]) {

@@ -4,6 +4,7 @@ import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { PrimaryFill } from "@/components/gradient-fill";
 import { Icon } from "@/components/icon";
+import { useHasRoomForIcons } from "@/components/use-has-room-for-icons";
 import { colors, radii, shadows, sizes, spacing, tones } from "@/design/tokens";
 
 const CONTENT_COLORS = {
@@ -35,6 +36,7 @@ export function Button({
   style,
   ...pressableProps
 }) {
+  const hasRoomForIcons = useHasRoomForIcons();
   const { minHeight, textVariant, iconSize } = SIZES[size];
   const color = CONTENT_COLORS[variant];
   return (
@@ -46,7 +48,9 @@ export function Button({
     >
       {variant === "primary" && <PrimaryFill />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} size={iconSize} color={colors[color]} />}
+      {icon && hasRoomForIcons && !isLoading && (
+        <Icon icon={icon} size={iconSize} color={colors[color]} />
+      )}
       <AppText variant={textVariant} color={color} align="center" style={styles.label}>
         {label}
       </AppText>

@@ -8,6 +8,7 @@ import { Icon } from "@/components/icon";
 import { IconTile } from "@/components/icon-tile";
 import { RowDividerContext } from "@/components/list-card";
 import { Pill } from "@/components/pill";
+import { useHasRoomForIcons } from "@/components/use-has-room-for-icons";
 import { colors, spacing } from "@/design/tokens";
 
 /**
@@ -36,12 +37,13 @@ export function ListRow({
   style,
   ...pressableProps
 }) {
+  const hasRoomForIcons = useHasRoomForIcons();
   const isInGroup = useContext(RowDividerContext);
   const rowStyle = [styles.row, (hasDivider ?? isInGroup) && styles.divider, style];
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && hasRoomForIcons && <IconTile icon={icon} tone={tone} />}
       <View style={styles.body}>
         <View style={styles.texts}>
           <AppText variant="row" color={titleColor}>

@@ -6,17 +6,19 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Icon } from "@/components/icon";
+import { useHasRoomForIcons } from "@/components/use-has-room-for-icons";
 import { useMissingRequiredPermissions } from "@/components/use-missing-permissions";
 import { colors, radii, spacing, tones } from "@/design/tokens";
 
 export function PermissionBanner() {
   const { t } = useTranslation();
   const [permission] = useMissingRequiredPermissions();
+  const hasRoomForIcons = useHasRoomForIcons();
   if (!permission) return null;
 
   return (
     <View style={styles.banner}>
-      <Icon icon={ShieldAlert} size={24} color={colors.danger} />
+      {hasRoomForIcons && <Icon icon={ShieldAlert} size={24} color={colors.danger} />}
       <View accessible role="alert" aria-live="polite" style={styles.texts}>
         <AppText variant="label">{t(`common:permissionBanner.${permission}.title`)}</AppText>
         <AppText variant="caption" color="textSecondary">

@@ -20,7 +20,13 @@ export function SegmentedControl({ options, value, onChange }) {
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText variant="label" color={isSelected ? "text" : "textMuted"} align="center">
+              <AppText
+                variant="label"
+                color={isSelected ? "text" : "textMuted"}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                align="center"
+              >
                 {option.label}
               </AppText>
             </View>

@@ -61,7 +61,7 @@ export function Sheet({
           ]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="section" style={styles.fill}>
+            <AppText role="heading" variant="section" style={styles.title}>
               {title}
             </AppText>
             <IconButton
@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
     paddingLeft: sizes.screenMargin,
     paddingRight: spacing.xs
   },
+  title: { flex: 1, paddingVertical: spacing.xs },
   body: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xxs },
   footer: { gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: sizes.screenMargin }
 });

@@ -54,7 +54,13 @@ function Tab({ icon, label, isSelected, onPress }) {
       style={[styles.tab, isSelected && styles.selectedTab]}
     >
       <Icon icon={icon} size={22} color={colors[color]} />
-      <AppText variant="tiny" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="tiny"
+        color={color}
+        maxFontSizeMultiplier={1.15}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </AppText>
     </AppPressable>

@@ -34,7 +34,7 @@ export const account = {
       expired: "Premium has ended"
     },
     status: { free: "Free plan", active: "Premium is active", expired: "Premium has ended" },
-    pitch: "Auto-Accept, two phones, route sort",
+    pitch: "See what Premium adds",
     until: "Until {{date}}",
     endedOn: "Ended {{date}}",
     unlimited: "No end date",

@@ -48,7 +48,7 @@ export const onboarding = {
     openSettings: "Open settings",
     later: "Not now",
     finish: "OK",
-    complete: "Every required permission is on",
+    complete: "Required permissions are on",
     missing_one: "Turn on {{count}} permission",
     missing_other: "Turn on {{count}} permissions",
     recommended: "Recommended",

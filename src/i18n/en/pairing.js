@@ -24,7 +24,7 @@ export const pairing = {
   entry: {
     heading: "Enter the code from\nthe delivery phone",
     label: "6-digit pairing code",
-    hint: "Open Two phones on the delivery phone to see it",
+    hint: "It's under “Two phones” on that phone",
     action: "Pair",
     inProgress: "Pairing",
     remainingAttempts_one: "{{count}} try left before a 10-minute lock.",
@@ -52,7 +52,7 @@ export const pairing = {
     unused: "The phones aren't working together now",
     resume: "Use two phones",
     replace: "Pair another",
-    replaceNote: "Pairing a new phone unpairs {{name}}.",
+    replaceNote: "Pairing a new phone\nunpairs {{name}}.",
     unpair: "Unpair",
     unpairTitle: "Unpair the phones?",
     unpairMessage:
@@ -67,17 +67,17 @@ export const pairing = {
   },
   warning: {
     offline: {
-      delivery: { title: "This phone is offline", body: "Addresses go out once it reconnects." },
+      delivery: { title: "This phone is offline", body: "Sending resumes once it's online." },
       nav: { title: "This phone is offline", body: "Addresses arrive once it reconnects." }
     },
     partnerOffline: {
       delivery: {
         title: "Navigation phone not connected",
-        body: "Check its connection, and that Gotjang is switched on."
+        body: "Check that it's online and on duty."
       },
       nav: {
         title: "Delivery phone not connected",
-        body: "Check its connection, and that Gotjang is switched on."
+        body: "Check that it's online and on duty."
       }
     }
   },
@@ -99,7 +99,7 @@ export const pairing = {
   navigationPhone: {
     waiting: {
       title: "Waiting for the delivery phone",
-      body: "Guidance opens here when you accept an offer."
+      body: "Accepted offers open here."
     },
     paused: { title: "Guidance is paused", body: "Turn on the switch above to resume." },
     notPaired: {

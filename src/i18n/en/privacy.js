@@ -21,7 +21,7 @@ export const privacy = {
       title: "Your other phone",
       body: "Sent encrypted. Only your paired phone can read it."
     },
-    history: { title: "Your history", body: "Kept on this phone only, and never backed up." },
+    history: { title: "Your history", body: "Only on this phone, never backed up." },
     screens: {
       title: "Only delivery apps are read",
       body: "While you are on duty or importing income. The navigation app is read only to find its start button, and any other app once, when you tap Scan."

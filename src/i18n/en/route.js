@@ -53,7 +53,7 @@ export const route = {
     done: "Done"
   },
   premium: {
-    title: "Sort shortest is a Premium feature",
+    title: "Sorting is a Premium feature",
     message:
       "One tap puts the nearest stop next, with each pickup before its delivery. Ordering by tapping the pins is free.",
     open: "See Premium"

@@ -14,7 +14,7 @@ export const settings = {
     option: { motorcycle: "Motorcycle", bicycle: "Bicycle", walking: "Walking", car: "Car" }
   },
   autoStart: { title: "Auto-press start", description: "Starts guidance without a tap" },
-  jobBar: { title: "Job bar", description: "Shows your stop over navigation" },
+  jobBar: { title: "Job bar", description: "Your stop, over the map" },
   phoneMode: {
     title: "Phone mode",
     requirements: "Two phones need Premium, and the same Google account on both.",

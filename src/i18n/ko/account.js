@@ -38,7 +38,7 @@ export const account = {
       active: "프리미엄 이용 중",
       expired: "프리미엄이 끝났어요"
     },
-    pitch: "자동 수락, 폰 두 대, 최단 정렬",
+    pitch: "프리미엄 혜택을 알아보세요",
     until: "{{date}}까지",
     endedOn: "{{date}}에 끝남",
     unlimited: "기간 제한 없음",

@@ -48,12 +48,12 @@ export const pairing = {
     unreachableHeading: "{{name}}에\n연결할 수 없어요",
     openHome: "홈으로 가기",
     explanation: {
-      delivery: "배차를 수락하면 내비 폰에서 길안내가 열려요",
-      nav: "배달 폰에서 수락하면 여기서 길안내가 열려요"
+      delivery: "길안내는 내비 폰에서 열려요",
+      nav: "길안내는 이 폰에서 열려요"
     },
     unused: "지금은 두 폰을 함께 쓰지 않아요",
     resume: "폰 두 대로 쓰기 켜기",
-    replace: "다른 폰과 연결",
+    replace: "다른 폰 연결",
     replaceNote: "새 폰을 연결하면\n{{name}} 연결은 끊겨요.",
     unpair: "연결 끊기",
     unpairTitle: "연결을 끊을까요?",
@@ -74,11 +74,11 @@ export const pairing = {
     partnerOffline: {
       delivery: {
         title: "내비 폰이 응답하지 않아요",
-        body: "그 폰의 인터넷과 운행 스위치를 확인해 주세요."
+        body: "인터넷과 운행 스위치를 확인해 주세요."
       },
       nav: {
         title: "배달 폰이 응답하지 않아요",
-        body: "그 폰의 인터넷과 운행 스위치를 확인해 주세요."
+        body: "인터넷과 운행 스위치를 확인해 주세요."
       }
     }
   },

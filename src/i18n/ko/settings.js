@@ -17,7 +17,8 @@ export const settings = {
   jobBar: { title: "진행 바 표시", description: "내비 위에 완료 버튼을 띄워요" },
   phoneMode: {
     title: "폰 사용 방식",
-    requirements: "프리미엄 기능이에요. 두 폰 모두 같은 Google 계정으로 로그인해 주세요.",
+    requirements:
+      "폰 두 대는 프리미엄 기능이에요. 두 폰 모두 같은 Google 계정으로 로그인해 주세요.",
     option: {
       single: { label: "한 대", description: "배달 앱과 내비를 오가요" },
       dual_delivery: { label: "두 대 · 배달 폰", description: "이 폰으로 배차를 받아요" },

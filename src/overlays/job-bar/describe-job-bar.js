@@ -42,7 +42,7 @@ function createStopRow(stop, width, t) {
   const row = { width: "fill", height: STOP_ROW_HEIGHT, padding: ROW_PADDING, gap: spacing.xs };
   return createRow(row, [
     createColumn(addressFields, [
-      createText(legText, { fontSize: 13, color: colors[stop.leg] }),
+      createText(legText, { fontSize: 13, maxFontScale: 1.1, color: colors[stop.leg] }),
       createFittedText(street, {
         availableWidth,
         fontSize: 22,
@@ -65,7 +65,12 @@ function createUndoRow(t) {
   const row = { width: "fill", weight: 1, padding: [0, 4, 0, spacing.md], gap: 6 };
   return createRow(row, [
     createIcon({ iconName: "circle-check", size: 20, color: colors.success }),
-    createCaption(t("overlays:jobBar.finished"), { fontSize: 15, maxLines: 2, weight: 1 }),
+    createCaption(t("overlays:jobBar.finished"), {
+      fontSize: 15,
+      maxFontScale: 1.1,
+      maxLines: 2,
+      weight: 1
+    }),
     createRow(
       { height: sizes.button, padding: [0, spacing.sm, 0, spacing.sm], gap: 6, pressId: "undo" },
       [

@@ -35,6 +35,7 @@ export function FeeRangeFields({ control, trigger, app, rangeName }) {
       suffix={!isNarrow && t("autoAccept:range.unit")}
       inputMode="numeric"
       selectTextOnFocus
+      maxFontSizeMultiplier={1.15}
       style={styles.field}
     />
   );

@@ -64,7 +64,7 @@ function JobSummary({ job, leg }) {
   return (
     <View accessible style={styles.summary}>
       <Pill label={t(`common:legInProgress.${leg}`)} icon={LEG_ICONS[leg]} tone={leg} />
-      <AppText color="textSecondary" align="right" style={styles.fill}>
+      <AppText color="textSecondary">
         {t(`common:deliveryAppShort.${job.sourceApp}`)}
         {job.isBundle && ` ${t("history:bundle")}`}
         {job.fee !== null && " · "}
@@ -110,7 +110,13 @@ function StopAction({ stop, isAddressNotFound, onTypeAddress }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.xs
+  },
   completeButton: { marginTop: spacing.xxs },
   actions: { flexDirection: "row", alignItems: "center", gap: 10 },
   fill: { flex: 1 }

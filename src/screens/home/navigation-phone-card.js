@@ -85,11 +85,13 @@ function ReceivedStopCard({ stop, receivedAt }) {
           {source}
         </AppText>
       </View>
-      {address ? (
-        <StopAddress address={address} detail={detail} />
-      ) : (
-        <AppText variant="heading">{t("pairing:navigationPhone.addressPending")}</AppText>
-      )}
+      <View style={styles.address}>
+        {address ? (
+          <StopAddress address={address} detail={detail} />
+        ) : (
+          <AppText variant="heading">{t("pairing:navigationPhone.addressPending")}</AppText>
+        )}
+      </View>
       {address && (
         <Button
           label={t("pairing:navigationPhone.openGuidance")}
@@ -105,7 +107,8 @@ function ReceivedStopCard({ stop, receivedAt }) {
 
 const styles = StyleSheet.create({
   idleCard: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.lg },
-  stopCard: { gap: spacing.md },
+  stopCard: { flexGrow: 1, gap: spacing.md },
+  address: { flexGrow: 1, justifyContent: "center" },
   stopHeader: {
     flexDirection: "row",
     flexWrap: "wrap",

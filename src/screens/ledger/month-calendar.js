@@ -119,6 +119,7 @@ const styles = StyleSheet.create({
   selection: { borderWidth: 2, borderColor: colors.accent },
   today: {
     minWidth: 26,
+    paddingHorizontal: 3,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
     color: colors.textOnAccent,

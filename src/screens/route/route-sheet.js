@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from "react-native-reanimated";
 
 import { AppPressable } from "@/components/app-pressable";
+import { GradientFill } from "@/components/gradient-fill";
 import { useBottomClearance } from "@/components/use-bottom-clearance";
 import { colors, durations, radii, sizes, spacing } from "@/design/tokens";
 import { NoStops } from "@/screens/route/no-stops";
@@ -14,6 +15,7 @@ import { RouteSummary } from "@/screens/route/route-summary";
 import { FinishedStopList, StopList } from "@/screens/route/stop-list";
 
 const DRAG_THRESHOLD = 12;
+const LIST_FADE_COLORS = [`${colors.surface}00`, colors.surface];
 
 /**
  * `collapsedTop` and `expandedTop` are distances from the top of the screen. Memoized, because the
@@ -79,6 +81,9 @@ export const RouteSheet = memo(function RouteSheet({
         </ScrollView>
         {hasStops && (
           <View style={[styles.inset, styles.actions]}>
+            <View style={styles.listFade}>
+              <GradientFill colors={LIST_FADE_COLORS} direction="down" />
+            </View>
             <RouteActions route={route} />
           </View>
         )}
@@ -113,7 +118,15 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     zIndex: 1
   },
-  grip: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.track },
-  list: { flexGrow: 1, gap: spacing.xxs },
+  grip: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
+  list: { flexGrow: 1, gap: spacing.xxs, paddingBottom: spacing.xxs },
+  listFade: {
+    position: "absolute",
+    top: -spacing.sm,
+    left: 0,
+    right: 0,
+    height: spacing.sm,
+    pointerEvents: "none"
+  },
   actions: { paddingTop: spacing.xs }
 });

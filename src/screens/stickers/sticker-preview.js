@@ -18,7 +18,7 @@ import { useFeatureState, useRuntime } from "@/runtime/runtime-context";
 import { StickerDisc } from "@/screens/stickers/sticker-disc";
 
 const DISC_GAP = spacing.xxs;
-const MIN_DISC_SIZE = 44;
+const MIN_DISC_SIZE = 36;
 
 /** The built-in stickers fit on one line where they stay legible; further ones wrap. */
 function useDiscSize() {

@@ -12,13 +12,12 @@ import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { IconTile } from "@/components/icon-tile";
 import { Switch } from "@/components/switch";
-import { colors, radii, spacing } from "@/design/tokens";
+import { useHasRoomForIcons } from "@/components/use-has-room-for-icons";
+import { colors, radii, sizes, spacing } from "@/design/tokens";
 import { getStickerTitle } from "@/overlays/stickers/sticker";
 import { useRuntime } from "@/runtime/runtime-context";
 import { AppIcon } from "@/screens/stickers/app-icon";
 import { ICONS_BY_KIND } from "@/screens/stickers/sticker-icons";
-
-const HANDLE_WIDTH = 44;
 
 function StickerControls({ sticker, title }) {
   const { t } = useTranslation();
@@ -67,12 +66,12 @@ function ReorderButtons({ title, isFirst, isLast, onMove }) {
 
 function StickerSummary({ sticker, title, hasDescription }) {
   const { t } = useTranslation();
+  const hasRoomForIcons = useHasRoomForIcons();
   const { kind, isEnabled, isUninstalled, iconUri } = sticker;
   return (
     <View style={styles.summary}>
-      {kind === "app" ? (
-        <AppIcon iconUri={iconUri} />
-      ) : (
+      {hasRoomForIcons && kind === "app" && <AppIcon iconUri={iconUri} />}
+      {hasRoomForIcons && kind !== "app" && (
         <IconTile icon={ICONS_BY_KIND[kind]} tone={isEnabled ? "info" : "neutral"} />
       )}
       <View accessible style={styles.texts}>
@@ -135,7 +134,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceSelected,
     pointerEvents: "none"
   },
-  handle: { alignItems: "center", justifyContent: "center", width: HANDLE_WIDTH, height: 64 },
+  handle: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: sizes.touchTarget,
+    marginRight: -spacing.xxs,
+    height: 64
+  },
   summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, paddingRight: 6 },
   texts: { flex: 1, gap: 1, paddingVertical: spacing.xs },
   reorderButtons: { flexDirection: "row", gap: 6 }
