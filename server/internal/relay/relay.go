@@ -26,7 +26,7 @@ var (
 	ErrQueueFull = errors.New("the partner has too many unacknowledged jobs")
 )
 
-// errorsByOutcome maps the refusals of the SQL function push_relay_job.
+// errorsByOutcome maps the refusals of the SQL function store_relay_job.
 var errorsByOutcome = map[string]error{
 	"revoked":          account.ErrSessionRevoked,
 	"premium_required": account.ErrPremiumRequired,
@@ -49,7 +49,7 @@ func NewStore(pool *pgxpool.Pool) *Store {
 func (s *Store) PushJob(ctx context.Context, sessionID uuid.UUID, job api.PushRequest) (api.PushResult, error) {
 	result := api.PushResult{ID: job.ID}
 	var outcome string
-	err := s.pool.QueryRow(ctx, `SELECT * FROM push_relay_job($1, $2, $3, $4)`,
+	err := s.pool.QueryRow(ctx, `CALL send_relay_job($1, $2, $3, $4, NULL, NULL)`,
 		sessionID, job.ID, job.Ciphertext, MaxPendingJobCount).Scan(&outcome, &result.SequenceNumber)
 	if err != nil {
 		return result, err

@@ -147,7 +147,7 @@ func TestCursorNeverSkipsAJobThatCommitsLate(t *testing.T) {
 	slowTx, err := database.Pool.Begin(t.Context())
 	require.NoError(t, err)
 	defer func() { _ = slowTx.Rollback(t.Context()) }()
-	_, err = slowTx.Exec(t.Context(), `SELECT push_relay_job(session_id, $2, $3, 10) FROM devices WHERE client_id = $1`,
+	_, err = slowTx.Exec(t.Context(), `SELECT store_relay_job(session_id, $2, $3, 10) FROM devices WHERE client_id = $1`,
 		delivery.Device.ID, slowJob.ID, slowJob.Ciphertext)
 	require.NoError(t, err)
 

@@ -117,14 +117,45 @@ func TestBurstLargerThanTheEventQueueArrivesInOrder(t *testing.T) {
 	navigationSocket := openSocket(t, navigation)
 
 	executeSQL(t, sharedDatabase, `
-		SELECT push_relay_job(session_id, gen_random_uuid(), 'ciphertext', $2)
-		FROM devices, generate_series(1, $2) WHERE client_id = $1`, delivery.Device.ID, jobCount)
+		SELECT notify_device(recipient_device_id, notification)
+		FROM devices, generate_series(1, $2) AS number, store_relay_job(session_id, md5(number::text)::uuid, 'ciphertext', $2)
+		WHERE client_id = $1`, delivery.Device.ID, jobCount)
 
 	expectedIDs := listJobIDs(t, navigation, 0)
 	require.Len(t, expectedIDs, jobCount)
 	for _, expectedID := range expectedIDs {
 		require.Equal(t, expectedID, readUntil(t, navigationSocket, "job").Job.ID)
 	}
+}
+
+// storeWithoutNotification is a push whose connection failed right after the commit.
+func storeWithoutNotification(t *testing.T, sender apiclient.Phone) api.PushRequest {
+	t.Helper()
+	job := createJob()
+	executeSQL(t, sharedDatabase, `SELECT store_relay_job(session_id, $2, $3, 10) FROM devices WHERE client_id = $1`,
+		sender.Device.ID, job.ID, job.Ciphertext)
+	return job
+}
+
+func TestJobWithoutANotificationArrivesBeforeTheNextJob(t *testing.T) {
+	delivery, navigation := createPairedPhones(t, startInstance(t).Client)
+	navigationSocket := openSocket(t, navigation)
+
+	first, second := storeWithoutNotification(t, delivery), pushJob(t, delivery)
+
+	assert.Equal(t, first.ID, readUntil(t, navigationSocket, "job").Job.ID)
+	assert.Equal(t, second.ID, readUntil(t, navigationSocket, "job").Job.ID)
+}
+
+func TestJobWithoutANotificationArrivesAfterARetry(t *testing.T) {
+	delivery, navigation := createPairedPhones(t, startInstance(t).Client)
+	navigationSocket := openSocket(t, navigation)
+	job := storeWithoutNotification(t, delivery)
+
+	_, err := delivery.PushJob(t.Context(), job)
+
+	require.NoError(t, err)
+	assert.Equal(t, job.ID, readUntil(t, navigationSocket, "job").Job.ID)
 }
 
 func TestPingIsAnswered(t *testing.T) {

@@ -25,6 +25,8 @@ type event struct {
 	DeviceID    uuid.UUID `json:"deviceId"`
 	Job         *api.Job  `json:"job"`
 	DeliveredID uuid.UUID `json:"deliveredId"`
+	// PreviousSequenceNumber is that of the pending job before Job, or 0.
+	PreviousSequenceNumber int64 `json:"previousSequenceNumber"`
 }
 
 // eventHandler routes PostgreSQL notifications to this instance's sockets.

@@ -24,10 +24,10 @@ type deviceState struct {
 	jobs        []api.Job
 }
 
-// forwardEvent first honours a pending sync request. The request can stand for an earlier job, and
-// sending this event first would move the cursor past that job.
+// forwardEvent syncs first if the partner may have changed, or if the notification of an earlier job
+// is late or lost. Sending this event first would move the cursor past that job.
 func (c *connection) forwardEvent(ctx context.Context, received *event) error {
-	if c.subscriber.takeSyncRequest() {
+	if c.subscriber.takeSyncRequest() || received.PreviousSequenceNumber > c.sent.sequenceNumber {
 		if err := c.syncState(ctx); err != nil {
 			return err
 		}
