@@ -1,6 +1,7 @@
 import { parseAddress } from "@/address/parse-address";
 import { NAVIGATION_APP_PACKAGES } from "@/guidance/navigation-apps";
 import { createI18n } from "@/i18n/create-i18n";
+import { createCachedTranslator } from "@/overlays/create-cached-translator";
 import { findScanCandidates } from "@/overlays/scan/find-scan-candidates";
 import { DEFAULT_STICKERS, MAX_APP_STICKER_COUNT } from "@/overlays/stickers/sticker";
 
@@ -74,7 +75,7 @@ export function createOverlayStates(language = "ko") {
     buttonBounds: [],
     metrics: DEFAULT_DISPLAY,
     language,
-    t: createI18n(language).t
+    t: createCachedTranslator(createI18n(language))
   };
   const levels = { media: { index: 8, maxIndex: 15 }, call: { index: 7, maxIndex: 7 } };
   const notice = { messageKey: "notices:addressNotFound", action: { labelKey: "notices:undo" } };

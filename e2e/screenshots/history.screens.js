@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { captureState, SCREENSHOT_TIME } from "../support/capture-state";
 import {
   openFirstJobDetail,
@@ -7,7 +9,6 @@ import {
 } from "../support/job-actions";
 
 const withDemoData = { time: SCREENSHOT_TIME, hasDemoData: true };
-const DAY_MS = 24 * 60 * 60_000;
 /** Longer than the time for which the simulator shows an offer and its outcome. */
 const OFFER_DURATION_MS = 1000;
 
@@ -20,7 +21,7 @@ async function openDetailOfOpenJob(phone) {
 captureState("history/empty", { path: "/history" });
 captureState("history/today", { ...withDemoData, path: "/history" });
 captureState("history/earlier-days", withDemoData, async (phone) => {
-  await phone.skipTime(DAY_MS);
+  await phone.skipTime(millisecondsInDay);
   await phone.navigate("/history");
 });
 captureState("history/rejected-and-cancelled", withDemoData, async (phone) => {

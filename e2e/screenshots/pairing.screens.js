@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
+import { millisecondsInMinute } from "date-fns/constants";
 
 import { captureState } from "../support/capture-state";
 import { enterCode, openSignedInPhone, pairPhones, readCode, signIn } from "../support/two-phones";
 
-const MINUTE_MS = 60_000;
 const WRONG_CODE = "482917";
 const onPairingScreen = { path: "/pairing" };
 
@@ -51,7 +51,7 @@ captureSignedInState("code", readCode);
 
 captureSignedInState("code-expired", async (phone) => {
   await readCode(phone);
-  await phone.skipTime(5 * MINUTE_MS);
+  await phone.skipTime(5 * millisecondsInMinute);
   await waitForText(phone, "pairing:code.expiredHeading");
 });
 

@@ -43,7 +43,7 @@ export function createAppSwitcher({ services, settings, notices }) {
   }
 
   /** `guidancePackage` is lost with the process, so the chosen navigation app counts too. */
-  function isNavigationPackage(packageName) {
+  function isGuidancePackage(packageName) {
     const chosenPackages = NAVIGATION_APP_PACKAGES[settings.store.getState().navApp];
     return packageName === store.getState().guidancePackage || chosenPackages.includes(packageName);
   }
@@ -86,7 +86,7 @@ export function createAppSwitcher({ services, settings, notices }) {
     setForegroundPackage,
     recordGuidanceLaunch,
     getLaunchingPackage,
-    isNavigationPackage,
+    isGuidancePackage,
     openApp,
     openDeliveryApp,
     openNavigationApp

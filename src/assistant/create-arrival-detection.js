@@ -1,5 +1,6 @@
 import { calculateDistanceMeters, hasCoordinates } from "@/geo/calculate-distance";
 import { selectCurrentStop, selectJob } from "@/jobs/select-stops";
+import { clamp } from "@/math/clamp";
 
 const ARRIVAL_RADIUS_METERS = 50;
 const MAX_ACCURACY_METERS = 50;
@@ -61,5 +62,5 @@ export function createArrivalDetection(runtime) {
 
 function calculatePollInterval(distanceMeters) {
   const travelTimeMs = Math.round(distanceMeters / MAX_SPEED_METERS_PER_MS);
-  return Math.min(Math.max(travelTimeMs, MIN_POLL_INTERVAL_MS), MAX_POLL_INTERVAL_MS);
+  return clamp(travelTimeMs, MIN_POLL_INTERVAL_MS, MAX_POLL_INTERVAL_MS);
 }

@@ -2,7 +2,7 @@ import { createArrivalDetection } from "@/assistant/create-arrival-detection";
 import { createForegroundService } from "@/assistant/create-foreground-service";
 import { createOfferSwitching } from "@/assistant/create-offer-switching";
 
-/** The background behaviour that has no actions of its own. */
+/** The background behavior that has no actions of its own. */
 export function createAssistant(runtime) {
   const { screenMonitor, position } = runtime;
   const parts = [createForegroundService, createArrivalDetection, createOfferSwitching].map(

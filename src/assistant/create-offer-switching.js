@@ -68,7 +68,7 @@ export function createOfferSwitching(runtime) {
       const wasCovered = coveredPackages.map(findDeliveryApp).includes(awaitedApp);
       if (wasCovered) await switchToApp(awaitedApp);
     } else if (stop?.address) {
-      const wasCovered = coveredPackages.some(appSwitcher.isNavigationPackage);
+      const wasCovered = coveredPackages.some(appSwitcher.isGuidancePackage);
       if (wasCovered) await appSwitcher.openNavigationApp();
     } else if (stop && stop.sourceApp !== "scan") {
       await switchToApp(stop.sourceApp);

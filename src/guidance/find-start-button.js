@@ -1,3 +1,5 @@
+import { createClickTarget } from "@/delivery-apps/node-tree";
+
 const START_LABEL = "안내시작";
 /** Whitespace and a countdown such as "(15초)". */
 const IGNORED_CHARACTERS = /[\s\d()초]/g;
@@ -9,13 +11,5 @@ export function findStartButton(nodes) {
       (label) => label?.replace(IGNORED_CHARACTERS, "") === START_LABEL
     )
   );
-  let nodeIndex = labelIndex;
-  while (nodeIndex >= 0 && !nodes[nodeIndex].isClickable) nodeIndex = nodes[nodeIndex].parentIndex;
-  if (!(nodeIndex >= 0)) return null;
-  const { text, contentDescription } = nodes[labelIndex];
-  return {
-    nodeIndex,
-    expectedNodes: [{ nodeIndex: labelIndex, text, contentDescription }],
-    method: "click"
-  };
+  return createClickTarget(nodes, labelIndex);
 }

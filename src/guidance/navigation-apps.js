@@ -8,6 +8,10 @@ export const NAVIGATION_APP_PACKAGES = {
 
 export const NAVIGATION_APP_IDS = Object.keys(NAVIGATION_APP_PACKAGES);
 
+export function isNavigationPackage(packageName) {
+  return Object.values(NAVIGATION_APP_PACKAGES).flat().includes(packageName);
+}
+
 /** Resolves to the installed package name of `navApp`, or null. */
 export async function findInstalledPackage(device, navApp) {
   for (const packageName of NAVIGATION_APP_PACKAGES[navApp]) {

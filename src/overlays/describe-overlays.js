@@ -1,6 +1,6 @@
+import { isNavigationPackage } from "@/guidance/navigation-apps";
 import { selectCurrentStop, selectTodayStops } from "@/jobs/select-stops";
 import { describeHistory } from "@/overlays/history/describe-history";
-import { isNavigationPackage } from "@/overlays/is-navigation-package";
 import { describeJobBar } from "@/overlays/job-bar/describe-job-bar";
 import { describeNotice } from "@/overlays/notice/describe-notice";
 import { convertToObstacles } from "@/overlays/notice/notice-position";

@@ -91,7 +91,7 @@ function searchOrders(stops, origin) {
       stop: null,
       rest: null
     };
-    for (let index = 0; index < stops.length; index++) {
+    for (let index = 0; index < stops.length; index += 1) {
       const nextMask = visitedMask | (1 << index);
       if (nextMask === visitedMask || requiredMasks[index] & ~visitedMask) continue;
       const rest = (pathsByLastIndex[index][nextMask] ??= findBestPath(index, nextMask));

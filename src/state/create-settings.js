@@ -11,7 +11,7 @@ export const WORK_DAY_START_HOURS = [6, 0];
 
 const rateSchema = z.number().min(0).max(0.5);
 
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   hasCompletedOnboarding: z.boolean().default(false),
   hasAccessibilityConsent: z.boolean().default(false),
   isAssistantEnabled: z.boolean().default(false),

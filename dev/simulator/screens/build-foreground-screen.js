@@ -1,5 +1,5 @@
 import { findDeliveryApp } from "@/delivery-apps/delivery-apps";
-import { isNavigationPackage } from "@/overlays/is-navigation-package";
+import { isNavigationPackage } from "@/guidance/navigation-apps";
 
 import { AGENCY_PACKAGE, getAppLabel } from "../apps/app-catalog";
 import { buildAgencyScreen } from "./build-agency-screen";

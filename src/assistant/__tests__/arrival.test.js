@@ -5,19 +5,13 @@ import {
   listJobStates,
   listLaunches
 } from "../../../dev/testing/job-queries";
+import { startDelivery } from "../../../dev/testing/start-delivery";
 import { startTestPhone } from "../../../dev/testing/start-test-phone";
 
 disableTimers();
 
 const POLL_DURATION_MS = 30_000;
 const DEGREES_PER_METER = 1 / 111_195;
-
-async function startDelivery(options) {
-  const phone = await startTestPhone(options);
-  const [order] = await phone.acceptOffer("baemin");
-  await phone.perform(phone.simulator.baemin.completePickup);
-  return { phone, order };
-}
 
 function moveNear(phone, { lat, lng }, { distanceMeters = 0, accuracyMeters = 10 } = {}) {
   const position = { lat: lat + distanceMeters * DEGREES_PER_METER, lng, accuracyMeters };
@@ -31,7 +25,7 @@ test.each([
 ])(
   "a fix $distanceMeters m away, accurate to $accuracyMeters m, leaves the job $expectedState",
   async ({ expectedState, ...fix }) => {
-    const { phone, order } = await startDelivery();
+    const { phone, order } = await startDelivery("baemin");
 
     await moveNear(phone, order.delivery, fix);
 
@@ -49,7 +43,9 @@ test("passing the delivery address before the pickup does not finish the job", a
 });
 
 test("arrival is not detected while location is denied", async () => {
-  const { phone, order } = await startDelivery({ state: { locationPermission: "denied" } });
+  const { phone, order } = await startDelivery("baemin", {
+    state: { locationPermission: "denied" }
+  });
 
   await moveNear(phone, order.delivery);
 
@@ -57,7 +53,7 @@ test("arrival is not detected while location is denied", async () => {
 });
 
 test("the delivery app comes forward, and its address starts no new job", async () => {
-  const { phone, order } = await startDelivery();
+  const { phone, order } = await startDelivery("baemin");
 
   await moveNear(phone, order.delivery);
 
@@ -67,7 +63,7 @@ test("the delivery app comes forward, and its address starts no new job", async 
 });
 
 test("the next stop opens after the hand-over", async () => {
-  const { phone, order } = await startDelivery();
+  const { phone, order } = await startDelivery("baemin");
   const [nextOrder] = await phone.acceptOffer("coupang");
   await moveNear(phone, order.delivery);
   expect(listLaunches(phone)).toHaveLength(2);
@@ -78,7 +74,7 @@ test("the next stop opens after the hand-over", async () => {
 });
 
 test("undo reopens the job, and arrival does not finish it again", async () => {
-  const { phone, order } = await startDelivery();
+  const { phone, order } = await startDelivery("baemin");
   await moveNear(phone, order.delivery);
 
   await phone.perform(phone.runtime.jobs.undoFinish, POLL_DURATION_MS);
@@ -88,7 +84,7 @@ test("undo reopens the job, and arrival does not finish it again", async () => {
 });
 
 test("undo is offered for two minutes", async () => {
-  const { phone } = await startDelivery();
+  const { phone } = await startDelivery("baemin");
   await completeCurrentStop(phone);
   expect(phone.runtime.jobs.store.getState().undoableJobId).not.toBeNull();
 
@@ -98,7 +94,7 @@ test("undo is offered for two minutes", async () => {
 });
 
 test("arrival does not cover another app's offer", async () => {
-  const { phone, order } = await startDelivery();
+  const { phone, order } = await startDelivery("baemin");
   await phone.perform(() => phone.simulator.coupang.showOffer());
 
   await moveNear(phone, order.delivery);
@@ -108,7 +104,7 @@ test("arrival does not cover another app's offer", async () => {
 
 describe("another app's offer accepted during the hand-over", () => {
   async function acceptOfferDuringHandover() {
-    const { phone, order } = await startDelivery();
+    const { phone, order } = await startDelivery("baemin");
     await moveNear(phone, order.delivery);
     const { coupang } = phone.simulator;
     const [nextOrder] = await phone.perform(() => coupang.showOffer({ isInBackground: true }));

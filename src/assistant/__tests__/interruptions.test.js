@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { selectTodayTotals } from "@/jobs/select-stops";
 
 import { formatStreet } from "../../../dev/simulator/orders";
@@ -13,8 +15,6 @@ import {
 import { startTestPhone } from "../../../dev/testing/start-test-phone";
 
 disableTimers();
-
-const HOUR_MS = 60 * 60_000;
 
 describe("after the process dies", () => {
   test("the job is restored and its guidance does not open again", async () => {
@@ -44,7 +44,7 @@ describe("after the process dies", () => {
     const phone = await startTestPhone();
     const [order] = await phone.acceptOffer("baemin");
     phone.simulator.killProcess();
-    await phone.clock.jumpTo(phone.clock.getTime() + 22 * HOUR_MS);
+    await phone.clock.jumpTo(phone.clock.getTime() + 22 * millisecondsInHour);
     await phone.restart();
 
     await phone.perform(() => phone.simulator.baemin.assignJob(order));

@@ -1,18 +1,12 @@
 import { disableTimers } from "../../../dev/testing/disable-timers";
 import { listJobStates, listLaunches } from "../../../dev/testing/job-queries";
+import { startDelivery } from "../../../dev/testing/start-delivery";
 import { startTestPhone } from "../../../dev/testing/start-test-phone";
 
 disableTimers();
 
 const IDLE_DURATION_MS = 6000;
 const ARRIVAL_DURATION_MS = 30_000;
-
-async function startDelivery(app) {
-  const phone = await startTestPhone();
-  const [order] = await phone.acceptOffer(app);
-  await phone.perform(phone.simulator[app].completePickup);
-  return { phone, order };
-}
 
 /** The delivery app goes to its waiting screen without a captured completion or cancellation. */
 function showIdleScreen(phone, app, durationMs = IDLE_DURATION_MS) {

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { createOrder } from "../../../dev/simulator/orders";
 import { disableTimers } from "../../../dev/testing/disable-timers";
 import {
@@ -98,7 +100,7 @@ describe.each(["baemin", "coupang"])("%s", (app) => {
     const [order] = await phone.acceptOffer(app);
     await phone.perform(phone.simulator[app].completePickup);
     await completeDeliveryInApp(phone, app);
-    await phone.advance(60 * 60_000);
+    await phone.advance(millisecondsInHour);
 
     await phone.perform(() => phone.simulator[app].assignJob(order));
     await phone.perform(phone.simulator[app].completePickup);

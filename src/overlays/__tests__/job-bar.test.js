@@ -54,6 +54,15 @@ test("a double tap completes one stop", async () => {
   expect(listJobStates(phone)).toEqual(["to_delivery"]);
 });
 
+test("a double tap on Done does not undo the finish", async () => {
+  const { phone } = await startDelivery();
+
+  await tapOverlay(phone, "job-bar", "전달 완료", 300);
+  await tapOverlay(phone, "job-bar", "되돌리기");
+
+  expect(listJobStates(phone)).toEqual(["done"]);
+});
+
 test("a tap on the address reopens guidance", async () => {
   const { phone, order } = await startPickup();
   await phone.advance(5000);

@@ -29,12 +29,6 @@ function createLegPill(label, leg, width) {
   ]);
 }
 
-/** Translates each distinct key once, because a lookup costs more than the rest of a row. */
-function cacheTranslations(t) {
-  const translations = {};
-  return (key) => (translations[key] ??= t(key));
-}
-
 function createStopRow(stop, { width, language, t }) {
   const street = formatStreetAddress(stop.address);
   const legLabel = t(`common:leg.${stop.leg}`);
@@ -61,11 +55,7 @@ function createStopRow(stop, { width, language, t }) {
 }
 
 function createStopList(stops, maxHeight, context) {
-  const rowContext = { ...context, t: cacheTranslations(context.t) };
-  const rows = stops.flatMap((stop, index) => [
-    index > 0 && DIVIDER,
-    createStopRow(stop, rowContext)
-  ]);
+  const rows = stops.flatMap((stop, index) => [index > 0 && DIVIDER, createStopRow(stop, context)]);
   const list = createColumn({ width: "fill", padding: [0, spacing.md, 0, spacing.md] }, rows);
   return { type: "scroll", width: "fill", maxHeight, children: [list] };
 }

@@ -3,9 +3,8 @@ import {
   DELIVERY_APP_PACKAGES,
   findDeliveryApp
 } from "@/delivery-apps/delivery-apps";
-import { NAVIGATION_APP_PACKAGES } from "@/guidance/navigation-apps";
+import { isNavigationPackage, NAVIGATION_APP_PACKAGES } from "@/guidance/navigation-apps";
 import { selectCurrentStop } from "@/jobs/select-stops";
-import { isNavigationPackage } from "@/overlays/is-navigation-package";
 
 /** Switches between the navigation app and the app that the rider's orders came from last. */
 export function createAppToggle({ services: { device }, settings, appSwitcher, jobs }) {

@@ -1,6 +1,7 @@
-import { millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 
 import { disableTimers } from "../../../dev/testing/disable-timers";
+import { getStoredText } from "../../../dev/testing/get-stored-text";
 import { getNoticeKey, listLaunches } from "../../../dev/testing/job-queries";
 import {
   DELIVERY_PHONE_NAME,
@@ -30,7 +31,6 @@ async function recordJobs({ isReceived }) {
   return { ...phones, order, pickupJob: jobs[0], deliveryJob: jobs.at(-1), injectJob };
 }
 
-const getStoredText = ({ simulator }) => JSON.stringify(simulator.getState().storage);
 const getStoredRelayText = ({ simulator }) =>
   JSON.stringify(
     Object.entries(simulator.getState().storage).filter(([key]) => key.startsWith("relay:"))
@@ -177,7 +177,7 @@ describe("addresses", () => {
     await nav.restart();
     expect(getRelayState(nav).received).not.toBeNull();
 
-    await clock.jumpTo(clock.getTime() + 12 * 60 * millisecondsInMinute);
+    await clock.jumpTo(clock.getTime() + 12 * millisecondsInHour);
 
     expect(getStoredRelayText(nav)).not.toContain(order.delivery.road);
   });

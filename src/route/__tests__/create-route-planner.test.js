@@ -119,7 +119,7 @@ describe("the suggestion", () => {
   ])("%s", async (_, lng, isExpected) => {
     const names = ["국립어린이청소년도서관", "캐피탈타워", "센터필드"];
     const apps = ["baemin", "coupang", "agency"];
-    const orders = names.map((name, i) => ({ app: apps[i], delivery: findBuilding(name) }));
+    const orders = names.map((name, index) => ({ app: apps[index], delivery: findBuilding(name) }));
     const { phone, planner, getPlan } = await startPlanner({ orders });
     phone.simulator.moveTo({ lat: 37.49, lng });
 
@@ -226,7 +226,9 @@ test("any sequence of actions keeps each pickup first and a started route on its
         const stops = listOpenStops(phone);
         const { isStarted, stopIds } = phone.runtime.jobs.store.getState().route;
         expect(new Set(stopIds).size).toBe(stopIds.length);
-        expect(stops.filter((stop, i) => findRequiredPickup(stop, stops.slice(i)))).toEqual([]);
+        expect(stops.filter((stop, index) => findRequiredPickup(stop, stops.slice(index)))).toEqual(
+          []
+        );
         if (isStarted) expect(stops[0]).toEqual(getCurrentStop(phone));
       }
     }),

@@ -100,7 +100,7 @@ test("cancelling the job in progress opens the next stop", async () => {
 
 test("undoing a delivery puts it back at the front", async () => {
   const phone = await startPhoneOnRoute();
-  for (let count = 0; count < 3; count++) await completeCurrentStop(phone);
+  for (let count = 0; count < 3; count += 1) await completeCurrentStop(phone);
 
   await phone.perform(phone.runtime.jobs.undoFinish);
 

@@ -1,6 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { createOrder, formatStreet } from "../../../../dev/simulator/orders";
+import { getStoredText } from "../../../../dev/testing/get-stored-text";
 import { getCurrentStop, listLaunches } from "../../../../dev/testing/job-queries";
 import { pressControl } from "../../../../dev/testing/press-control";
 import { renderApp } from "../../../../dev/testing/render-app";
@@ -84,7 +85,7 @@ describe("a job's detail", () => {
     await pressControl(phone, "삭제");
 
     expect(screen.getByText("아직 기록이 없어요")).toBeOnTheScreen();
-    expect(JSON.stringify(phone.simulator.getState().storage)).not.toContain(pickup.road);
+    expect(getStoredText(phone)).not.toContain(pickup.road);
   });
 
   test.each(["/job", "/job?id=unknown&workDay=2026-10-13", "/job?id=1&workDay=..&workDay=2"])(

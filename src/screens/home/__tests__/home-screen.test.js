@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { createOrder, formatStreet } from "../../../../dev/simulator/orders";
+import { getStoredText } from "../../../../dev/testing/get-stored-text";
 import {
   completeCurrentStop,
   getCurrentStop,
@@ -159,7 +160,7 @@ describe("the job menu", () => {
     await pressControl(phone, "저장");
 
     expect(listLaunches(phone)).toEqual([pickup, delivery]);
-    expect(JSON.stringify(phone.simulator.getState().storage)).not.toContain("1203호");
+    expect(getStoredText(phone)).not.toContain("1203호");
   });
 
   test("keeps text that is not an address, with an error", async () => {

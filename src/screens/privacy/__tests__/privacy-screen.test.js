@@ -1,6 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { createOrder } from "../../../../dev/simulator/orders";
+import { getStoredText } from "../../../../dev/testing/get-stored-text";
 import { pressControl } from "../../../../dev/testing/press-control";
 import { performAndRender, renderApp } from "../../../../dev/testing/render-app";
 import { startTestPhone } from "../../../../dev/testing/start-test-phone";
@@ -12,10 +13,6 @@ async function renderPrivacy() {
   await phone.perform(() => phone.simulator.openApp("gotjang"), 10_000);
   await renderApp(phone, "/privacy");
   return phone;
-}
-
-function readStorage(phone) {
-  return JSON.stringify(phone.simulator.getState().storage);
 }
 
 test("it shows how many addresses are stored and until when", async () => {
@@ -39,7 +36,7 @@ test("a cancelled deletion deletes nothing", async () => {
   await pressControl(phone, /^주소 모두 삭제/);
   await pressControl(phone, "취소");
 
-  expect(readStorage(phone)).toContain(createOrder().pickup.road);
+  expect(getStoredText(phone)).toContain(createOrder().pickup.road);
 });
 
 test("deleting all addresses keeps the settings", async () => {
@@ -50,8 +47,8 @@ test("deleting all addresses keeps the settings", async () => {
 
   expect(screen.getByText("0곳")).toBeOnTheScreen();
   expect(screen.queryByText(/빨리 찾으려고/)).toBeNull();
-  expect(readStorage(phone)).not.toContain(createOrder().pickup.road);
-  expect(readStorage(phone)).toContain("tmap");
+  expect(getStoredText(phone)).not.toContain(createOrder().pickup.road);
+  expect(getStoredText(phone)).toContain("tmap");
 });
 
 test("deleting everything returns to Onboarding", async () => {
