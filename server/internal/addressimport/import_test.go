@@ -39,11 +39,11 @@ func TestImportedRoadPoints(t *testing.T) {
 		buildings string
 		expected  []api.AddressPoint
 	}{
-		"entrance is preferred to the centre": {
+		"entrance is preferred to the center": {
 			formatBuilding(columns{24: songpaX, 25: songpaY}),
 			[]api.AddressPoint{createJongnoPoint(94, 0)},
 		},
-		"centre replaces a missing entrance": {
+		"center replaces a missing entrance": {
 			formatBuilding(columns{24: songpaX, 25: songpaY, 26: "0", 27: "0"}),
 			[]api.AddressPoint{createSongpaPoint(94, 0)},
 		},
@@ -155,7 +155,7 @@ func TestFailedImportNamesTheCauseAndChangesNothing(t *testing.T) {
 		"truncated line":     {writeDownload(t, building+"\n1111010100|서울", lot), "match_build_seoul.txt:3: found 2 columns, expected 33"},
 		"invalid number":     {writeDownload(t, building, lot+formatLot(columns{7: "산1"})), `match_jibun_seoul.txt:2: column 7 is "산1"`},
 		"invalid coordinate": {writeDownload(t, formatBuilding(columns{26: "x"}), lot), `match_build_seoul.txt:1: column 26 is "x"`},
-		"degrees for metres": {writeDownload(t, formatBuilding(columns{26: "127", 27: "37"}), lot), "match_build_seoul.txt: no usable row"},
+		"degrees for meters": {writeDownload(t, formatBuilding(columns{26: "127", 27: "37"}), lot), "match_build_seoul.txt: no usable row"},
 		"overlong line":      {writeDownload(t, building+strings.Repeat("a", 1<<17), lot), "match_build_seoul.txt:2: "},
 		"empty file":         {writeDownload(t, building, ""), "match_jibun_seoul.txt: no usable row"},
 		"UTF-8":              {inUTF8, "expected Korean text in CP949"},

@@ -20,7 +20,7 @@ const (
 const (
 	radiansPerDegree = math.Pi / 180
 
-	// n is the third flattening, the variable of Krüger's series. Three terms give millimetres.
+	// n is the third flattening, the variable of Krüger's series. Three terms give millimeters.
 	n                = flattening / (2 - flattening)
 	rectifyingRadius = semiMajorAxis / (1 + n) * (1 + n*n/4 + n*n*n*n/64)
 )
@@ -33,7 +33,7 @@ var (
 	originRectifyingLatitude = addSineSeries(originLatitude*radiansPerDegree, rectifyingTerms)
 )
 
-// convertToLocation converts EPSG:5179 metres to degrees.
+// convertToLocation converts EPSG:5179 meters to degrees.
 func convertToLocation(easting, northing float64) api.Location {
 	xi := originRectifyingLatitude + (northing-falseNorthing)/(scaleFactor*rectifyingRadius)
 	eta := (easting - falseEasting) / (scaleFactor * rectifyingRadius)

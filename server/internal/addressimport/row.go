@@ -80,7 +80,7 @@ func (r *row) readCoordinate(column int) float64 {
 	}
 	meters, err := strconv.ParseFloat(text, 64)
 	if err != nil {
-		r.recordError(column, "an EPSG:5179 coordinate in metres")
+		r.recordError(column, "an EPSG:5179 coordinate in meters")
 	}
 	return meters
 }
