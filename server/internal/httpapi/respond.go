@@ -5,6 +5,7 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
+	"github.com/gin-gonic/gin/render"
 
 	"gotjang/server/internal/account"
 )
@@ -15,11 +16,14 @@ type sessionOperation func(ctx context.Context, session account.Session) (any, e
 // respond writes the result of operation: an error, 204 for a nil body, or 200.
 func (h *handler) respond(c *gin.Context, operation func(ctx context.Context) (any, error)) {
 	body, err := operation(c.Request.Context())
+	encodedBody, isEncoded := body.(render.Data)
 	switch {
 	case err != nil:
 		h.writeError(c, err)
 	case body == nil:
 		c.Status(http.StatusNoContent)
+	case isEncoded:
+		c.Render(http.StatusOK, encodedBody)
 	default:
 		c.JSON(http.StatusOK, body)
 	}

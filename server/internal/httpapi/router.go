@@ -6,7 +6,6 @@ import (
 	"log/slog"
 	"net/http"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"gotjang/server/internal/account"
@@ -25,8 +24,6 @@ const (
 	// Each code costs a bcrypt hash, so codes have a limit of their own.
 	pairingCodesPerSecond = 0.2
 	pairingCodeBurst      = 30
-
-	minCompressedBytes = 1024
 )
 
 // Options are the settings and services of the router.
@@ -79,20 +76,12 @@ func NewRouter(options Options) (http.Handler, error) {
 	if err := engine.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	engine.Use(h.logRequest, compressStreets(), h.recoverPanic, limitRequest)
+	engine.Use(h.logRequest, h.recoverPanic, limitRequest)
 	engine.Use(options.Middleware...)
 	engine.NoRoute(func(c *gin.Context) { h.writeError(c, errNotFound) })
 
 	api.RegisterHandlersWithOptions(engine.Group("", h.admitRequest), h, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { h.writeError(c, newValidationError(err)) },
 	})
-	return engine, nil
-}
-
-// compressStreets compresses geocoding responses, which reach hundreds of kilobytes. The other
-// responses are small or hold ciphertext.
-func compressStreets() gin.HandlerFunc {
-	return gzip.Gzip(gzip.BestSpeed,
-		gzip.WithMinLength(minCompressedBytes),
-		gzip.WithExcludedPaths([]string{"/relay", "/auth", "/pairing"}))
+	return compressStreets(engine)
 }
