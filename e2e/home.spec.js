@@ -16,6 +16,17 @@ test("Done counts the job, and undo restores it", async ({ openPhone }) => {
   await expect(phone.page.getByLabel("오늘 완료, 0건")).toBeAttached();
 });
 
+test("a tap on the backdrop closes a sheet", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await startPickupLeg(phone);
+  await phone.getButton("home:menu.title").click();
+  await phone.getButton("common:action.close").hover();
+
+  await phone.page.mouse.click(100, 100);
+
+  await expect(phone.getButton("common:action.close")).toBeHidden();
+});
+
 test("a typed address is geocoded and opens guidance", async ({ openPhone }) => {
   const building = createOrder(3).pickup;
   const phone = await openPhone();

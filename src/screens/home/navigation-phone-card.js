@@ -10,6 +10,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
+import { IconTile } from "@/components/icon-tile";
 import { LEG_ICONS } from "@/components/leg-marker";
 import { Pill } from "@/components/pill";
 import { EmptyState } from "@/components/state-views";
@@ -86,6 +87,7 @@ function ReceivedStopCard({ stop, receivedAt }) {
         </AppText>
       </View>
       <View style={styles.address}>
+        <IconTile icon={LEG_ICONS[leg]} tone={leg} size={64} />
         {address ? (
           <StopAddress address={address} detail={detail} />
         ) : (
@@ -108,7 +110,7 @@ function ReceivedStopCard({ stop, receivedAt }) {
 const styles = StyleSheet.create({
   idleCard: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.lg },
   stopCard: { flexGrow: 1, gap: spacing.md },
-  address: { flexGrow: 1, justifyContent: "center" },
+  address: { flexGrow: 1, justifyContent: "center", gap: spacing.md },
   stopHeader: {
     flexDirection: "row",
     flexWrap: "wrap",

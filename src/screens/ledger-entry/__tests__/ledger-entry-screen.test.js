@@ -80,7 +80,7 @@ test("keeps the form after a failed save, so that it can be saved again", async 
   await enterText("Amount", "5000");
   phone.simulator.setState({ isStorageFailing: true });
   await press("Save");
-  expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Couldn't save\. Check/)).toBeOnTheScreen();
 
   phone.simulator.setState({ isStorageFailing: false });
   await press("Save");
