@@ -6,6 +6,7 @@ const packagesPublishedUntranspiled = [
   "standard-navigation",
   "@shopify/flash-list",
   "@noble",
+  "@scure",
   "lucide-react-native",
   "pretendard"
 ];

@@ -1,4 +1,5 @@
 import { x25519 } from "@noble/curves/ed25519.js";
+import { base64 } from "@scure/base";
 import { z } from "zod";
 
 const PRIVATE_KEY_LENGTH = 32;
@@ -14,7 +15,7 @@ export function createDeviceIdentity(random) {
   const privateKey = random.getRandomValues(new Uint8Array(PRIVATE_KEY_LENGTH));
   return {
     deviceId: random.createUuid(),
-    privateKey: z.util.uint8ArrayToBase64(privateKey),
-    publicKey: z.util.uint8ArrayToBase64(x25519.getPublicKey(privateKey))
+    privateKey: base64.encode(privateKey),
+    publicKey: base64.encode(x25519.getPublicKey(privateKey))
   };
 }

@@ -3,11 +3,10 @@ import { bytesToUtf8, concatBytes, utf8ToBytes } from "@noble/ciphers/utils.js";
 import { x25519 } from "@noble/curves/ed25519.js";
 import { hkdf } from "@noble/hashes/hkdf.js";
 import { sha256 } from "@noble/hashes/sha2.js";
+import { base64 } from "@scure/base";
 import { z } from "zod";
 
 import { updateSchema } from "@/relay/update";
-
-const { base64ToUint8Array, uint8ArrayToBase64 } = z.util;
 
 const KEY_LENGTH = 32;
 const NONCE_LENGTH = 24;
@@ -35,8 +34,8 @@ function padToBlock(bytes) {
  */
 export function createUpdateCipher({ identity, partnerPublicKey, random }) {
   const sharedSecret = x25519.getSharedSecret(
-    base64ToUint8Array(identity.privateKey),
-    base64ToUint8Array(partnerPublicKey)
+    base64.decode(identity.privateKey),
+    base64.decode(partnerPublicKey)
   );
   const sendingKey = deriveKey(identity.publicKey, partnerPublicKey);
   const receivingKey = deriveKey(partnerPublicKey, identity.publicKey);
@@ -51,13 +50,13 @@ export function createUpdateCipher({ identity, partnerPublicKey, random }) {
     const nonce = random.getRandomValues(new Uint8Array(NONCE_LENGTH));
     const plaintext = padToBlock(utf8ToBytes(JSON.stringify(payloadSchema.parse(update))));
     const encryptedBytes = xchacha20poly1305(sendingKey, nonce).encrypt(plaintext);
-    return { id: update.id, ciphertext: uint8ArrayToBase64(concatBytes(nonce, encryptedBytes)) };
+    return { id: update.id, ciphertext: base64.encode(concatBytes(nonce, encryptedBytes)) };
   }
 
   /** Returns null unless the partner encrypted `ciphertext` for this phone under this `id`. */
   function decryptUpdate({ id, ciphertext }) {
     try {
-      const bytes = base64ToUint8Array(ciphertext);
+      const bytes = base64.decode(ciphertext);
       const cipher = xchacha20poly1305(receivingKey, bytes.subarray(0, NONCE_LENGTH));
       const plaintext = cipher.decrypt(bytes.subarray(NONCE_LENGTH));
       const update = payloadSchema.parse(JSON.parse(bytesToUtf8(plaintext)));
