@@ -1,4 +1,5 @@
-const NEVER_SETTLED = new Promise(() => {});
+// One shared promise would keep every ended process in memory through its continuations.
+const createPendingPromise = () => new Promise(() => {});
 
 /** One run of Gotjang's process. After `kill`, none of its promises settles and no listener runs. */
 export function createProcess() {
@@ -8,11 +9,11 @@ export function createProcess() {
 
   function guardAsync(operation) {
     return async (...operationArguments) => {
-      if (!isAlive) return NEVER_SETTLED;
+      if (!isAlive) return createPendingPromise();
       try {
         return await operation(...operationArguments);
       } finally {
-        if (!isAlive) await NEVER_SETTLED;
+        if (!isAlive) await createPendingPromise();
       }
     };
   }
