@@ -26,15 +26,20 @@ export async function startGuidance(phone, app = "baemin") {
   return order;
 }
 
+/** A sortable list measures, lifts and reorders its rows on later frames, with no DOM signal. */
+const DRAG_STEP_DURATION_MS = 400;
+
 /** Presses the center of `locator` and moves the pointer to `target`, without releasing it. */
 export async function startDrag(locator, target) {
-  const { mouse } = locator.page();
+  const page = locator.page();
+  const { mouse } = page;
+  await page.waitForTimeout(DRAG_STEP_DURATION_MS);
   const { x, y, width, height } = await locator.boundingBox();
   await mouse.move(x + width / 2, y + height / 2);
   await mouse.down();
-  // A sortable row lifts on the frames after the touch, and ignores earlier movement.
-  await locator.page().waitForTimeout(300);
+  await page.waitForTimeout(DRAG_STEP_DURATION_MS);
   await mouse.move(target.x ?? x + width / 2, target.y, { steps: 12 });
+  await page.waitForTimeout(DRAG_STEP_DURATION_MS);
 }
 
 export async function dragTo(locator, target) {

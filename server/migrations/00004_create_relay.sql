@@ -23,8 +23,8 @@ CREATE TABLE relay_receipts (
 
 -- +goose StatementBegin
 
--- Both functions disable sequential scans. The tables are nearly empty at night, and a plan that
--- was cached then would scan them whole while they fill.
+-- Both functions plan each statement once, without sequential scans. The tables are nearly empty at
+-- night, and a plan that was cached then would scan them whole while they fill.
 
 -- Authorizes and stores a job. The caller sends notification, unless it is null.
 CREATE FUNCTION store_relay_job(
