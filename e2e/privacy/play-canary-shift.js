@@ -36,6 +36,7 @@ async function showPageUntilCaptured(phone, app, page) {
 
 async function playJob(phone, app) {
   await phone.acceptOffer(app, ORDER);
+  await waitForLastJob(phone, "to_pickup");
   if (app === "insung") await showPageUntilCaptured(phone, app, "pickupAddress");
   await waitForGuidance(phone, ORDER.pickup);
   await showPageUntilCaptured(phone, app, app === "insung" ? "deliveryAddress" : "chat");
